@@ -1,0 +1,109 @@
+import { createIssue } from "./issues";
+import type { ActionContext, ProjectRecords } from "./journal";
+import { findById, patchById } from "./recordList";
+import type { Review, ReviewContent, ReviewErrorCode, SuggestedIssue } from "./schemas/review";
+
+export type ReviewRequestFields = Pick<
+  Review,
+  "id" | "fittingId" | "kind" | "compareFittingId" | "sentFields" | "sentPhotoIds"
+>;
+
+export interface SuggestionReference {
+  reviewId: string;
+  suggestionIndex: number;
+}
+
+export function addPendingReview(
+  records: ProjectRecords,
+  fields: ReviewRequestFields,
+  { now }: ActionContext
+): ProjectRecords {
+  const review: Review = {
+    ...fields,
+    status: "pending",
+    evidence: [],
+    suggestedIssues: [],
+    plans: [],
+    fabricNotes: [],
+    nextSteps: [],
+    summary: null,
+    error: null,
+    createdAt: now,
+  };
+  return { ...records, reviews: [...records.reviews, review] };
+}
+
+export function completeReview(
+  records: ProjectRecords,
+  reviewId: string,
+  content: ReviewContent
+): ProjectRecords {
+  return settlePendingReview(records, reviewId, {
+    ...content,
+    status: "done",
+    summary: content.summary ?? null,
+    suggestedIssues: content.suggestedIssues.map((suggestion) => ({
+      ...suggestion,
+      decision: "open",
+    })),
+  });
+}
+
+export function failReview(
+  records: ProjectRecords,
+  reviewId: string,
+  error: ReviewErrorCode
+): ProjectRecords {
+  return settlePendingReview(records, reviewId, { status: "failed", error });
+}
+
+/** Drops the outcome if the review was deleted or settled while its request was in flight. */
+function settlePendingReview(
+  records: ProjectRecords,
+  reviewId: string,
+  outcome: Partial<Review>
+): ProjectRecords {
+  if (findById(records.reviews, reviewId)?.status !== "pending") return records;
+  return { ...records, reviews: patchById(records.reviews, reviewId, outcome) };
+}
+
+export function findSuggestion(
+  records: ProjectRecords,
+  { reviewId, suggestionIndex }: SuggestionReference
+): SuggestedIssue | undefined {
+  return findById(records.reviews, reviewId)?.suggestedIssues[suggestionIndex];
+}
+
+export function setSuggestionDecision(
+  records: ProjectRecords,
+  { reviewId, suggestionIndex }: SuggestionReference,
+  decision: SuggestedIssue["decision"]
+): ProjectRecords {
+  const review = findById(records.reviews, reviewId);
+  if (!review) return records;
+  const suggestedIssues = review.suggestedIssues.map((suggestion, index) =>
+    index === suggestionIndex ? { ...suggestion, decision } : suggestion
+  );
+  return { ...records, reviews: patchById(records.reviews, reviewId, { suggestedIssues }) };
+}
+
+/** Creates one open issue from an undecided suggestion. Repeating the call changes nothing. */
+export function acceptSuggestion(
+  records: ProjectRecords,
+  reference: SuggestionReference,
+  { now, createId }: ActionContext
+): ProjectRecords {
+  const review = findById(records.reviews, reference.reviewId);
+  const suggestion = findSuggestion(records, reference);
+  if (!review || suggestion?.decision !== "open") return records;
+  const { title, area, description } = suggestion;
+  const issue = createIssue(
+    { id: createId(), fittingId: review.fittingId, reviewId: review.id, title, area, description },
+    now
+  );
+  return setSuggestionDecision(
+    { ...records, issues: [...records.issues, issue] },
+    reference,
+    "accepted"
+  );
+}
