@@ -1,0 +1,62 @@
+import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { BackHandler, Keyboard, Platform } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Column } from "./Stack";
+import { Text } from "./Text";
+import { useSheetProps } from "./useSheetProps";
+import { spacing } from "../theme/tokens";
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. It holds no text input. It renders above the
+ * navigator, so on iOS it cannot cover a screen with a native modal presentation.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const sheetProps = useSheetProps();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheetModal ref={sheetRef} {...sheetProps} onDismiss={onClose}>
+      <BottomSheetScrollView>
+        <Column
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          gap="md"
+          style={{
+            paddingHorizontal: spacing.screen,
+            paddingBottom: insets.bottom + spacing.screen,
+          }}
+        >
+          <Text variant="heading" role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,33 @@
+export const projects = {
+  title: "Projects",
+  newProject: "New project",
+  editProject: "Edit project",
+  fittingCount_zero: "No fittings yet",
+  fittingCount_one: "{{count}} fitting",
+  fittingCount_other: "{{count}} fittings",
+  empty: {
+    title: "Every good fit starts with a first muslin",
+    message: "Keep the photos, problems and changes from each fitting, until the pattern is yours.",
+    privacy: "No account. Your journal stays on this phone.",
+  },
+  editor: {
+    name: "Name",
+    namePlaceholder: "Linen shift dress",
+    nameRequired: "Give the project a name.",
+    garmentType: "Garment type",
+    customGarmentType: "Your garment type",
+    patternSource: "Pattern source",
+    patternSourcePlaceholder: "Brand and number, or self-drafted",
+    sizeCut: "Size cut",
+    sizeCutPlaceholder: "14, blended to 16 at the hip",
+    notes: "Notes",
+    saved: "Project saved",
+  },
+  detail: {
+    fittings: "Fittings",
+    newFitting: "New fitting",
+    noOpenIssues: "No open issues",
+    noFittingsTitle: "Ready for round 1",
+    noFittingsMessage: "Try on the first muslin, take a few photos and note what you see.",
+  },
+} as const;

@@ -1,0 +1,47 @@
+import type { reviews as english } from "../en/reviews";
+import type { Translation } from "../Translation";
+
+export const reviews: Translation<typeof english> = {
+  title: "合身点评",
+  listTitle: "点评",
+  status: { pending: "进行中", done: "已完成", failed: "失败" },
+  request: {
+    title: "请求合身点评",
+    remainingCount: "今天还剩 {{count}} 次",
+    photoCount: "照片 · {{count}}/{{maximum}}",
+    details: "信息",
+    notice: "只有勾选的内容会发送给外部 AI 服务 {{providerName}}。",
+    noticeWithoutProvider: "只有勾选的内容会发送给外部 AI 服务。",
+    nothingSelected: "请至少勾选一张照片或一项信息。",
+    offline: "没有网络连接",
+    send: "发送",
+  },
+  field: { garment: "服装和尺码", patternChanges: "纸样改动", notes: "备注" },
+  result: {
+    banner: "以下是需要在衣服上验证的线索，不是结论。",
+    evidence: "照片里看到的",
+    issues: "可能的问题",
+    plans: "修改方案",
+    fabricNotes: "面料提示",
+    nextSteps: "下次试衣留意",
+    emptySection: "这一项没有内容。",
+    acceptedCount: "已采纳 {{count}}/{{total}}",
+    accept: "采纳",
+    accepted: "已采纳",
+    dismiss: "忽略",
+    pendingTitle: "正在点评",
+    pendingMessage: "最多需要一分钟。你可以先离开，结果会出现在这次试衣里。",
+    failedTitle: "没有收到点评",
+  },
+  confidence: { low: "把握较低", med: "把握中等", high: "把握较高" },
+  error: {
+    timeout: "点评耗时过长。",
+    unreachable: "无法连接点评服务。",
+    serverError: "点评服务出了问题。",
+    serverBusy: "点评服务现在很忙。",
+    quotaExhausted: "今天的点评次数已用完。",
+    requestRejected: "点评服务无法接收所选内容。",
+    unreadableReply: "无法读取点评",
+    interrupted: "Basteline 在收到点评前关闭了。",
+  },
+};
