@@ -1,0 +1,95 @@
+import { v4 as createUuid } from "uuid";
+import { createStore, type StoreApi } from "zustand";
+
+import {
+  listDifferingProjects,
+  type ActionContext,
+  type Journal,
+  type ProjectRecords,
+} from "@/domain/journal";
+import { patchProject, putProject } from "@/domain/projects";
+import { listPhotoFileNames } from "@/domain/schemas/photo";
+import type { DeviceServices } from "@/services/DeviceServices";
+
+import { attemptCleanup } from "./persistence/cleanup";
+import { loadJournal, type StoredJournal } from "./persistence/loadJournal";
+import { NewerFormatError } from "./persistence/manifest";
+import { saveJournal } from "./persistence/saveJournal";
+import { createTaskQueue } from "./taskQueue";
+
+export type JournalStatus = "loading" | "ready" | "unreadable" | "newerFormat";
+export type JournalUpdate = (journal: Journal, context: ActionContext) => Journal;
+export type ProjectUpdate = (records: ProjectRecords, context: ActionContext) => ProjectRecords;
+
+export interface JournalState {
+  status: JournalStatus;
+  journal: Journal;
+  /** Whether storage holds a manifest. Without one, no photo file counts as unreferenced. */
+  hasManifest: () => boolean;
+  load: () => Promise<void>;
+  /** Queues an update of the last saved journal. The state changes only after the save succeeds. */
+  updateJournal: (update: JournalUpdate) => Promise<void>;
+  /** Like updateJournal, and sets updatedAt. Does nothing if the project has been deleted. */
+  updateProject: (projectId: string, update: ProjectUpdate) => Promise<void>;
+}
+
+export function createJournalStore({
+  storage,
+  photoFiles,
+  clock,
+}: Pick<DeviceServices, "storage" | "photoFiles" | "clock">): StoreApi<JournalState> {
+  const enqueueTask = createTaskQueue();
+  let storedJournal: StoredJournal | null = null;
+
+  return createStore<JournalState>((set, get) => ({
+    status: "loading",
+    journal: new Map(),
+    hasManifest: () => storedJournal !== null,
+
+    load: () =>
+      enqueueTask(async () => {
+        try {
+          storedJournal = await loadJournal(storage);
+          set({ status: "ready", journal: storedJournal?.journal ?? new Map() });
+        } catch (error) {
+          set({ status: error instanceof NewerFormatError ? "newerFormat" : "unreadable" });
+        }
+      }),
+
+    updateJournal: (update) =>
+      enqueueTask(async () => {
+        const { status, journal: previousJournal } = get();
+        if (status !== "ready") throw new Error(`journal cannot be updated in status ${status}`);
+        const journal = update(previousJournal, {
+          now: clock.now().toISOString(),
+          createId: () => createUuid(),
+        });
+        if (journal === previousJournal) return;
+        storedJournal = await saveJournal(storage, storedJournal, journal);
+        set({ journal });
+        await attemptCleanup(() =>
+          photoFiles.deleteFiles(listRemovedFileNames(previousJournal, journal))
+        );
+      }),
+
+    updateProject: (projectId, update) =>
+      get().updateJournal((journal, context) => {
+        const previousRecords = journal.get(projectId);
+        if (!previousRecords) return journal;
+        const records = update(previousRecords, context);
+        if (records === previousRecords) return journal;
+        return putProject(journal, patchProject(records, { updatedAt: context.now }));
+      }),
+  }));
+}
+
+function listRemovedFileNames(previousJournal: Journal, journal: Journal): string[] {
+  const previousPhotos = listDifferingProjects(previousJournal, journal).flatMap(
+    (records) => records.photos
+  );
+  const photos = listDifferingProjects(journal, previousJournal).flatMap(
+    (records) => records.photos
+  );
+  const retainedFileNames = new Set(listPhotoFileNames(photos));
+  return listPhotoFileNames(previousPhotos).filter((fileName) => !retainedFileNames.has(fileName));
+}

@@ -1,0 +1,74 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+
+import { App } from "@/App";
+import type { ProjectRecords } from "@/domain/journal";
+
+import { createFakeServices, type FakeServices } from "./createFakeServices";
+import { storeProjects } from "./storedJournal";
+
+interface RenderAppOptions {
+  /** The journal that is in storage at launch. */
+  projects?: ProjectRecords[];
+  services?: FakeServices;
+}
+
+/** Launches the whole app and waits for its first screen. */
+export async function renderApp({
+  projects,
+  services = createFakeServices(),
+}: RenderAppOptions = {}): Promise<FakeServices> {
+  if (projects) await storeProjects(services, projects);
+  render(<App services={services} />);
+  await screen.findAllByRole("button");
+  await flushTasks();
+  return services;
+}
+
+/** Kills the app and launches it again on the same storage and files. */
+export async function relaunchApp(services: FakeServices): Promise<void> {
+  screen.unmount();
+  await renderApp({ services });
+}
+
+/** Runs the promise callbacks and renders that an event has queued. */
+export async function flushTasks(): Promise<void> {
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+}
+
+export async function pressControl(
+  role: "button" | "radio" | "checkbox" | "switch" | "tab",
+  name: string | RegExp
+): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await flushTasks();
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl("button", name);
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushTasks();
+}
+
+/** Launches the app with one project and opens it. */
+export async function openProject(
+  records: ProjectRecords,
+  services?: FakeServices
+): Promise<FakeServices> {
+  const appServices = await renderApp({ projects: [records], services });
+  await pressButton(records.project.name);
+  return appServices;
+}
+
+/** Launches the app with one project and opens one of its rounds. */
+export async function openFitting(
+  records: ProjectRecords,
+  round = 1,
+  services?: FakeServices
+): Promise<FakeServices> {
+  const appServices = await openProject(records, services);
+  await pressButton(`Round ${round}`);
+  return appServices;
+}

@@ -1,0 +1,30 @@
+import type { ProjectRecords } from "@/domain/journal";
+import { putProject } from "@/domain/projects";
+import { listPhotoFileNames } from "@/domain/schemas/photo";
+import type { DeviceServices } from "@/services/DeviceServices";
+import { loadJournal } from "@/stores/persistence/loadJournal";
+import { saveJournal } from "@/stores/persistence/saveJournal";
+
+import { createSolidJpeg } from "./images";
+
+/** Stores the projects as an earlier launch would have, with a small JPEG for every photo file. */
+export async function storeProjects(
+  services: DeviceServices,
+  projects: readonly ProjectRecords[]
+): Promise<void> {
+  await saveJournal(services.storage, null, projects.reduce(putProject, new Map()));
+  for (const fileName of listPhotoFileNames(projects.flatMap((records) => records.photos))) {
+    await services.fileSystem.writeFile(
+      services.photoFiles.directoryUri + fileName,
+      createSolidJpeg(60, 80)
+    );
+  }
+}
+
+/** Reads the projects as the next launch would. */
+export async function readStoredProjects(
+  services: Pick<DeviceServices, "storage">
+): Promise<ProjectRecords[]> {
+  const stored = await loadJournal(services.storage);
+  return stored ? [...stored.journal.values()] : [];
+}
