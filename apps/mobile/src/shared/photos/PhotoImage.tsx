@@ -1,0 +1,50 @@
+import { Image } from "expo-image";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+
+import { Column, createStyles, Icon, radii, Text } from "@/design-system";
+import { useServices } from "@/services/DeviceServices";
+
+interface PhotoImageProps {
+  /** A photo's thumbnailUri in lists, or its fileUri where it is shown large. */
+  fileName: string;
+  style: StyleProp<ViewStyle>;
+  /** Overlays such as a view label. */
+  children?: ReactNode;
+}
+
+/** Fills a rounded frame with a stored photo, or says that its file is missing. */
+export function PhotoImage({ fileName, style, children }: PhotoImageProps): ReactElement {
+  const { t } = useTranslation();
+  const { photoFiles } = useServices();
+  const styles = useStyles();
+  const [failedFileName, setFailedFileName] = useState<string | null>(null);
+  return (
+    <Column align="center" justify="center" style={[styles.frame, style]}>
+      {failedFileName === fileName ? (
+        <>
+          <Icon name="image-outline" color="textTertiary" />
+          <Text variant="caption" color="textTertiary" align="center">
+            {t("photos.missingFile")}
+          </Text>
+        </>
+      ) : (
+        <Image
+          source={{ uri: photoFiles.getImageUri(fileName) }}
+          recyclingKey={fileName}
+          // The default disk cache would keep a copy after the photo is masked or deleted.
+          cachePolicy="memory"
+          accessibilityLabel=""
+          onError={() => setFailedFileName(fileName)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: { overflow: "hidden", borderRadius: radii.image, backgroundColor: colors.fill },
+}));
