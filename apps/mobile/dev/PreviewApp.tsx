@@ -1,0 +1,39 @@
+import { useEffect, useState, type ReactElement } from "react";
+
+import { App } from "@/App";
+import type { ProjectRecords } from "@/domain/journal";
+import type { DeviceServices } from "@/services/DeviceServices";
+
+import { createPreviewServices } from "./createPreviewServices";
+import { replaceStoredJournal } from "./samples/replaceStoredJournal";
+
+declare global {
+  interface Window {
+    /** Lets the shell's panel and Playwright control the app's frame. */
+    preview?: {
+      services: DeviceServices;
+      /** Replaces the stored journal and launches the app again. */
+      loadJournal: (projects: ProjectRecords[]) => Promise<void>;
+    };
+  }
+}
+
+export function PreviewApp(): ReactElement | null {
+  const [services, setServices] = useState<DeviceServices | null>(null);
+
+  useEffect(() => {
+    void createPreviewServices().then((previewServices) => {
+      window.preview = {
+        services: previewServices,
+        async loadJournal(projects) {
+          setServices(null);
+          await replaceStoredJournal(previewServices, projects);
+          setServices(previewServices);
+        },
+      };
+      setServices(previewServices);
+    });
+  }, []);
+
+  return services && <App services={services} />;
+}

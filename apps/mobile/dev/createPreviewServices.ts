@@ -1,0 +1,35 @@
+import type { DeviceServices } from "@/services/DeviceServices";
+import { nativeImageConverter } from "@/services/native/nativeImageConverter";
+import { nativeSystemSettings } from "@/services/native/nativeSystemSettings";
+
+import { getApiBaseUrl, getPreviewFlag } from "./previewSettings";
+import { BrowserDatePicker } from "./standIns/BrowserDatePicker";
+import { createBrowserFiles } from "./standIns/browserFiles";
+import { browserImagePicker } from "./standIns/browserImagePicker";
+import { browserStorage } from "./standIns/browserStorage";
+
+export async function createPreviewServices(): Promise<DeviceServices> {
+  const { fileSystem, photoFiles } = await createBrowserFiles();
+  return {
+    storage: browserStorage,
+    fileSystem,
+    photoFiles,
+    imagePicker: browserImagePicker,
+    imageConverter: nativeImageConverter,
+    DatePicker: BrowserDatePicker,
+    connectivity: { isOffline: async () => getPreviewFlag("offline") },
+    systemSettings: {
+      ...nativeSystemSettings,
+      openAppSettings: async () =>
+        alert("In the preview, permissions are set in the panel beside the phone."),
+    },
+    apiTransport: {
+      baseUrl: getApiBaseUrl(),
+      fetch: (request) =>
+        getPreviewFlag("offline")
+          ? Promise.reject(new TypeError("preview flag offline is on"))
+          : fetch(request),
+    },
+    clock: { now: () => new Date() },
+  };
+}
