@@ -1,0 +1,45 @@
+import path from "node:path";
+
+import { expect, test } from "../support/fixtures";
+
+/** 1200 by 900 pixels with EXIF orientation 6, so upright it is a portrait. */
+const SIDEWAYS_PHOTO_PATH = path.join(__dirname, "../../test/fixtures/muslin-orientation-6.jpg");
+
+test("a project, its photo, its review and the accepted issues survive a reload", async ({
+  app,
+  page,
+}) => {
+  await app.launchApp();
+  await app.pressButton("New project");
+  await app.enterText("Name", "Linen shift dress");
+  await app.pressControl("radio", "Dress");
+  await app.pressButton("Save");
+
+  await app.pressButton("New fitting");
+  await app.pressButton("Add photo");
+  await app.chooseFiles("Choose from library", SIDEWAYS_PHOTO_PATH);
+  await app.getControl("button", "Remove photo 1").waitFor();
+  await app.pressButton("Save");
+
+  await app.pressButton("Request review");
+  await app.pressControl("checkbox", /^Photo 1/);
+  await app.pressButton("Send");
+  await app.pressButton("Accept: Too little room at the bust");
+  await app.pressButton("Accept: Front armhole gapes");
+  await app.getText("2 of 3 accepted").waitFor();
+
+  await page.reload();
+  await app.pressText("Linen shift dress");
+  await app.pressText("Round 1");
+
+  await expect(app.getText("Too little room at the bust")).toBeVisible();
+  await expect(app.getText("Front armhole gapes")).toBeVisible();
+  const photo = page.locator("img[src^=blob]").filter({ visible: true }).first();
+  await expect
+    .poll(() =>
+      photo.evaluate((image: HTMLImageElement) => image.naturalWidth / image.naturalHeight)
+    )
+    .toBe(3 / 4);
+  await app.pressButton("Request review");
+  await expect(app.getText("9 left today")).toBeVisible();
+});

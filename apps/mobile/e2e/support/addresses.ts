@@ -1,0 +1,7 @@
+// These differ from the ports of `npm run dev`, so both can run at once.
+const API_PORT = Number(process.env.E2E_PORT ?? 8090);
+
+export const PREVIEW_PORT = API_PORT + 1;
+export const API_ADDRESS = `127.0.0.1:${API_PORT}`;
+export const API_BASE_URL = `http://${API_ADDRESS}`;
+export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
