@@ -29,6 +29,7 @@ export default defineConfig({
   },
   projects: [
     { name: "flows", testDir: "e2e/flows" },
+    { name: "bench", testDir: "e2e/bench" },
     { name: "screenshots-en", testDir: "e2e/screenshots" },
     { name: "screenshots-zh", testDir: "e2e/screenshots", use: { locale: "zh-CN" } },
   ],

@@ -21,3 +21,7 @@ export function listFittingChain(
   const fitting = findById(fittings, fittingId);
   return fitting ? [...listFittingChain(fittings, fitting.previousFittingId), fitting] : [];
 }
+
+export function listChainIds(fittings: readonly Fitting[], fittingId: string | null): string[] {
+  return listFittingChain(fittings, fittingId).map((fitting) => fitting.id);
+}

@@ -1,4 +1,4 @@
-import type { Language } from "./fields";
+import { MAX_LINE_LENGTH, type Language } from "./fields";
 
 export const LENGTH_UNITS = ["mm", "cm", "in"] as const;
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
@@ -30,6 +30,7 @@ const RANGE = /^[\d.,/ ]*\d[^\d]* ?(?:-|~|to|or|到|至) ?[\d.,/ ]*\d$/;
 
 /** Reads a length as sewists type it. A typed unit overrides defaultUnit. */
 export function parseLength(text: string, defaultUnit: LengthUnit): ParseLengthResult {
+  if (text.length > MAX_LINE_LENGTH) return { ok: false, reason: "invalid" };
   const normalizedText = normalizeLengthText(text);
   const exactText = normalizedText.replace(APPROXIMATION, "");
   const typedUnit = LENGTH_UNITS.find((unit) => UNIT_SUFFIXES[unit].test(exactText));
@@ -39,7 +40,6 @@ export function parseLength(text: string, defaultUnit: LengthUnit): ParseLengthR
   const signedText = typedUnit ? exactText.replace(UNIT_SUFFIXES[typedUnit], "") : exactText;
   const magnitude = parseMagnitude(signedText.replace(/^[+-] ?/, ""));
   if (typeof magnitude !== "number") return { ok: false, reason: magnitude };
-  if (!Number.isFinite(magnitude)) return { ok: false, reason: "invalid" };
   return {
     ok: true,
     value: signedText.startsWith("-") ? -magnitude : magnitude,

@@ -1,5 +1,6 @@
 import { createIssue } from "./issues";
-import type { ActionContext, ProjectRecords } from "./journal";
+import type { ActionContext, Journal, ProjectRecords } from "./journal";
+import { putProject } from "./projects";
 import { findById, patchById } from "./recordList";
 import type { Review, ReviewContent, ReviewErrorCode, SuggestedIssue } from "./schemas/review";
 
@@ -55,6 +56,19 @@ export function failReview(
   error: ReviewErrorCode
 ): ProjectRecords {
   return settlePendingReview(records, reviewId, { status: "failed", error });
+}
+
+/** Fails every pending review. At launch, their requests have ended with the previous process. */
+export function failInterruptedReviews(journal: Journal): Journal {
+  return [...journal.values()]
+    .filter((records) => records.reviews.some((review) => review.status === "pending"))
+    .map((records) =>
+      records.reviews.reduce(
+        (result, review) => failReview(result, review.id, "interrupted"),
+        records
+      )
+    )
+    .reduce(putProject, journal);
 }
 
 /** Drops the outcome if the review was deleted or settled while its request was in flight. */

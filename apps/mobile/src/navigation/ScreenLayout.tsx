@@ -1,7 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
 import type { PropsWithChildren, ReactElement } from "react";
 
-import { ConfirmProvider, ToastViewport } from "@/design-system";
+import { ColorSchemeContext, ConfirmProvider, ToastViewport } from "@/design-system";
 
 /** Gives each screen its own dialogs and toasts. On iOS a modal screen covers those of the root view. */
 export function ScreenLayout({ children }: PropsWithChildren): ReactElement {
@@ -11,5 +12,16 @@ export function ScreenLayout({ children }: PropsWithChildren): ReactElement {
       {children}
       {isFocused && <ToastViewport />}
     </ConfirmProvider>
+  );
+}
+
+/** For screens that are dark in both schemes. */
+export function DarkScreenLayout({ children }: PropsWithChildren): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <ColorSchemeContext value="dark">
+      {isFocused && <StatusBar style="light" />}
+      <ScreenLayout>{children}</ScreenLayout>
+    </ColorSchemeContext>
   );
 }

@@ -29,3 +29,14 @@ export const SHEET_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
   contentStyle: {},
 };
+
+/** A back swipe from anywhere on the screen would compete with the swipe between photos. */
+export const PHOTO_VIEWER_OPTIONS: NativeStackNavigationOptions = {
+  animation: "fade",
+  fullScreenGestureEnabled: false,
+};
+
+/** A native modal, because it must also open over the review request sheet. */
+export const PHOTO_EDITOR_OPTIONS: NativeStackNavigationOptions = {
+  presentation: "fullScreenModal",
+};

@@ -1,3 +1,4 @@
+import { failInterruptedReviews } from "@/domain/reviews";
 import { listPhotoFileNames } from "@/domain/schemas/photo";
 import type { DeviceServices } from "@/services/DeviceServices";
 
@@ -13,8 +14,10 @@ export async function loadStores(stores: AppStores, services: DeviceServices): P
     stores.preferencesStore.getState().load(),
     stores.journalStore.getState().load(),
   ]);
-  const { status, hasManifest } = stores.journalStore.getState();
-  if (status !== "ready" || draftResult.status === "rejected") return;
+  const { status, hasManifest, updateJournal } = stores.journalStore.getState();
+  if (status !== "ready") return;
+  await attemptCleanup(() => updateJournal(failInterruptedReviews));
+  if (draftResult.status === "rejected") return;
 
   await attemptCleanup(async () => {
     await importDraftPhotos(stores, services, await services.imagePicker.getPendingImageUris());

@@ -4,6 +4,7 @@ import type { BodyArea } from "@/domain/vocabulary";
 export const vocabulary = {
   round: "Round {{round}}",
   beforeFirstRound: "Before round 1",
+  undoneAtRound: "Undone in round {{round}}",
   wearable: "Wearable",
   size: "Size {{size}}",
   openIssueCount_one: "{{count}} open issue",

@@ -4,6 +4,7 @@ import type { Translation } from "../Translation";
 export const vocabulary: Translation<typeof english> = {
   round: "第 {{round}} 次试衣",
   beforeFirstRound: "首次试衣前",
+  undoneAtRound: "第 {{round}} 次试衣时撤回",
   wearable: "可穿",
   size: "尺码 {{size}}",
   openIssueCount_other: "{{count}} 个待解决",

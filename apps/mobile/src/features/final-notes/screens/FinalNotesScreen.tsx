@@ -1,0 +1,3 @@
+export function FinalNotesScreen(): null {
+  return null;
+}

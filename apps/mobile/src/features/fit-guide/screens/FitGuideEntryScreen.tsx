@@ -1,0 +1,3 @@
+export function FitGuideEntryScreen(): null {
+  return null;
+}

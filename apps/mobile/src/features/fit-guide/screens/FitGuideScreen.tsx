@@ -1,0 +1,3 @@
+export function FitGuideScreen(): null {
+  return null;
+}

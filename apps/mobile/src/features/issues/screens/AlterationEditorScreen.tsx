@@ -1,0 +1,3 @@
+export function AlterationEditorScreen(): null {
+  return null;
+}

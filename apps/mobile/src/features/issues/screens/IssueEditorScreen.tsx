@@ -1,0 +1,3 @@
+export function IssueEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PhotoEditorScreen(): null {
+  return null;
+}

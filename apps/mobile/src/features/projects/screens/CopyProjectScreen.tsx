@@ -1,0 +1,3 @@
+export function CopyProjectScreen(): null {
+  return null;
+}

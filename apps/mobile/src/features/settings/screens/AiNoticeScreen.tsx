@@ -1,0 +1,3 @@
+export function AiNoticeScreen(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const projectCopy = {} as const;

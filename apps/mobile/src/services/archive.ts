@@ -1,0 +1,3 @@
+export interface Archive {
+  extractZip: (zipUri: string, directoryUri: string) => Promise<void>;
+}

@@ -1,0 +1,3 @@
+export function createFakeSpeechRecognizer() {
+  return { isAvailable: jest.fn(() => true) };
+}
