@@ -9,8 +9,6 @@ import (
 	"net/http/httptest"
 	"net/url"
 	"os"
-	"os/signal"
-	"syscall"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/gin-contrib/cors"
@@ -22,17 +20,18 @@ import (
 	"basteline/server/internal/service"
 )
 
+// standInLimit replaces the limits that bound a provider's bill. The stand-in costs nothing, and
+// every developer and browser test reaches it from one address and one database.
+const standInLimit = "1000000"
+
 func main() {
-	if err := run(env.ToMap(os.Environ())); err != nil {
-		slog.Error("dev server failed", "error", err)
+	if err := run(context.Background(), env.ToMap(os.Environ()), slog.Default()); err != nil {
+		slog.Error("dev server failed", "cause", err)
 		os.Exit(1)
 	}
 }
 
-func run(environment map[string]string) error {
-	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	defer stop()
-
+func run(ctx context.Context, environment map[string]string, logger *slog.Logger) error {
 	routerOptions := []gin.OptionFunc{allowLoopbackOrigins}
 	environment["HTTP_ADDRESS"] = cmp.Or(environment["HTTP_ADDRESS"], "127.0.0.1:8080")
 	if environment["DATABASE_URL"] == "" {
@@ -49,6 +48,9 @@ func run(environment map[string]string) error {
 		environment["AI_BASE_URL"] = providerServer.URL
 		environment["AI_MODEL"] = "sample"
 		environment["AI_PROVIDER_NAME"] = "Sample AI"
+		for _, name := range []string{"GLOBAL_DAILY_LIMIT", "ADDRESS_DAILY_LIMIT", "RATE_LIMIT_PER_MINUTE"} {
+			environment[name] = cmp.Or(environment[name], standInLimit)
+		}
 		routerOptions = append(routerOptions, func(router *gin.Engine) {
 			router.PUT("/dev/provider-mode/:mode", provider.SetMode)
 		})
@@ -58,7 +60,7 @@ func run(environment map[string]string) error {
 	if err != nil {
 		return err
 	}
-	return service.Run(ctx, settings, routerOptions...)
+	return service.Run(ctx, settings, logger, routerOptions...)
 }
 
 func allowLoopbackOrigins(router *gin.Engine) {

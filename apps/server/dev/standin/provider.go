@@ -14,6 +14,8 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+
+	"basteline/server/api"
 )
 
 type mode string
@@ -74,6 +76,11 @@ func (p *Provider) ServeHTTP(writer http.ResponseWriter, request *http.Request) 
 			return
 		}
 	}
+	WriteCompletion(writer, reply)
+}
+
+// WriteCompletion answers with a chat completion whose content is reply.
+func WriteCompletion(writer http.ResponseWriter, reply []byte) {
 	writer.Header().Set("Content-Type", "application/json")
 	message := gin.H{"role": "assistant", "content": string(reply)}
 	completion := gin.H{"object": "chat.completion", "choices": []gin.H{{"finish_reason": "stop", "message": message}}}
@@ -91,12 +98,17 @@ func selectReply(request *http.Request) ([]byte, error) {
 		return nil, fmt.Errorf("decode completion request: %w", err)
 	}
 	systemMessage := body.Messages[0].Content
-	kind, language := "review", "en"
+	kind, language := api.ReviewKindReview, api.LanguageEn
 	if bytes.Contains(systemMessage, []byte(`\"summary\"`)) {
-		kind = "compare"
+		kind = api.ReviewKindCompare
 	}
 	if bytes.Contains(systemMessage, []byte("Simplified Chinese")) {
-		language = "zh"
+		language = api.LanguageZh
 	}
+	return ReadSample(kind, language)
+}
+
+// ReadSample returns the sample reply for kind in language.
+func ReadSample(kind api.ReviewKind, language api.Language) ([]byte, error) {
 	return replyFiles.ReadFile(fmt.Sprintf("replies/%s.%s.json", kind, language))
 }

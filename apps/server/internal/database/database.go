@@ -6,6 +6,8 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"strings"
+	"time"
 
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -16,7 +18,13 @@ import (
 	"basteline/server/migrations"
 )
 
-const maxConnectionCount = 20
+const (
+	connectTimeout        = 10 * time.Second
+	connectionIdleTimeout = time.Minute
+
+	migrationLockPollSeconds  = 1
+	migrationLockAttemptCount = 300
+)
 
 // Database is a GORM handle together with the connection pool that it owns.
 type Database struct {
@@ -24,8 +32,8 @@ type Database struct {
 	pool *sql.DB
 }
 
-// Open connects to databaseURL and verifies the connection.
-func Open(ctx context.Context, databaseURL string) (*Database, error) {
+// Open connects to databaseURL and verifies the connection. Its error is one line.
+func Open(ctx context.Context, databaseURL string, maxConnectionCount int) (*Database, error) {
 	// GORM's default logger prints query parameters, which include install IDs.
 	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
 		Logger:                 logger.Discard,
@@ -33,7 +41,8 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 		DisableAutomaticPing:   true,
 	})
 	if err != nil {
-		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+		// The driver's error quotes the URL and cannot always redact its password.
+		return nil, errors.New("DATABASE_URL is not a valid PostgreSQL connection string")
 	}
 	pool, err := db.DB()
 	if err != nil {
@@ -41,15 +50,21 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	}
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
+	pool.SetConnMaxIdleTime(connectionIdleTimeout)
+
+	ctx, cancel := context.WithTimeout(ctx, connectTimeout)
+	defer cancel()
 	if err := pool.PingContext(ctx); err != nil {
-		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err), pool.Close())
+		// The driver reports each address that it tried on a line of its own.
+		cause := strings.Join(strings.Fields(err.Error()), " ")
+		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %s", cause), pool.Close())
 	}
 	return &Database{DB: db, pool: pool}, nil
 }
 
 // Migrate applies pending migrations under an advisory lock, so replicas can start together.
 func (d *Database) Migrate(ctx context.Context) error {
-	locker, err := lock.NewPostgresSessionLocker()
+	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(migrationLockPollSeconds, migrationLockAttemptCount))
 	if err != nil {
 		return fmt.Errorf("create migration lock: %w", err)
 	}

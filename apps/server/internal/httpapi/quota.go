@@ -1,8 +1,8 @@
 package httpapi
 
 import (
-	"context"
 	"net/http"
+	"strings"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -11,14 +11,6 @@ import (
 	"basteline/server/api"
 	"basteline/server/internal/quota"
 )
-
-// QuotaStore reserves and counts AI calls.
-type QuotaStore interface {
-	GetUsage(ctx context.Context, installID uuid.UUID) (quota.Usage, error)
-	Reserve(ctx context.Context, installID uuid.UUID) (quota.Reservation, error)
-	Commit(ctx context.Context, reservation quota.Reservation) (quota.Usage, error)
-	Release(ctx context.Context, reservation quota.Reservation) error
-}
 
 func (h Handlers) getQuota(c *gin.Context) error {
 	installID, err := readInstallID(c)
@@ -29,6 +21,8 @@ func (h Handlers) getQuota(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
+	// Every install requests the same URL, so no cache may keep the response.
+	c.Header("Cache-Control", "no-store")
 	c.JSON(http.StatusOK, h.convertUsage(usage))
 	return nil
 }
@@ -38,14 +32,16 @@ func (h Handlers) convertUsage(usage quota.Usage) api.Quota {
 		Date:         usage.Date.Format(time.DateOnly),
 		Used:         usage.Used,
 		Limit:        usage.Limit,
-		ResetsAt:     usage.ResetsAt(),
+		ResetsAt:     quota.GetResetTime(usage.Date),
 		ProviderName: h.ProviderName,
 	}
 }
 
 func readInstallID(c *gin.Context) (uuid.UUID, error) {
-	installID, err := uuid.Parse(c.GetHeader("X-Install-Id"))
-	if err != nil {
+	header := c.GetHeader("X-Install-Id")
+	installID, err := uuid.Parse(header)
+	// uuid.Parse also accepts a URN, missing hyphens and any pair of enclosing characters.
+	if err != nil || !strings.EqualFold(header, installID.String()) {
 		return uuid.Nil, newResponseError(http.StatusBadRequest, api.ErrorCodeInvalidInstallID, "header X-Install-Id is not a UUID")
 	}
 	return installID, nil

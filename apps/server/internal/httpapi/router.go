@@ -2,43 +2,60 @@
 package httpapi
 
 import (
-	"context"
+	"fmt"
+	"log/slog"
 	"net/http"
+	"time"
 
 	"github.com/gin-gonic/gin"
+	"golang.org/x/sync/semaphore"
 
 	"basteline/server/api"
+	"basteline/server/internal/quota"
+	"basteline/server/internal/review"
 )
-
-// Pinger reports whether the database is reachable.
-type Pinger interface {
-	Ping(ctx context.Context) error
-}
 
 // Handlers holds the dependencies of the routes.
 type Handlers struct {
-	Database     Pinger
-	Quota        QuotaStore
-	Reviewer     Reviewer
-	ProviderName string
+	Quota          *quota.Store
+	AddressLimiter *quota.AddressLimiter
+	// ReviewSemaphore caps the AI requests in flight, and with them the photos in memory.
+	ReviewSemaphore *semaphore.Weighted
+	Reviewer        *review.Reviewer
+	ProviderName    string
+	Logger          *slog.Logger
+	Now             func() time.Time
 }
 
-// NewRouter returns the API's router. The options are applied before any route is registered.
-func NewRouter(handlers Handlers, options ...gin.OptionFunc) *gin.Engine {
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// NewRouter returns the API's router. It reads X-Forwarded-For only from trustedProxies.
+// The options are applied before any route is registered.
+func NewRouter(h Handlers, trustedProxies []string, options ...gin.OptionFunc) (*gin.Engine, error) {
 	router := gin.New(options...)
-	router.GET("/healthz", handleErrors(handlers.getHealth))
-	router.GET("/quota", handleErrors(handlers.getQuota))
-	router.POST("/review", handleErrors(handlers.createReviewHandler(api.ReviewKindReview)))
-	router.POST("/compare", handleErrors(handlers.createReviewHandler(api.ReviewKindCompare)))
-	router.NoRoute(handleErrors(func(*gin.Context) error {
+	router.RedirectTrailingSlash = false
+	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
+	if err := router.SetTrustedProxies(trustedProxies); err != nil {
+		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
+	}
+	// With a writer, Gin's recovery would log the request headers.
+	router.Use(h.logRequest, gin.CustomRecoveryWithWriter(nil, h.handlePanic))
+
+	router.GET("/healthz", h.handleErrors(h.getHealth))
+	router.GET("/quota", h.handleErrors(h.getQuota))
+	router.POST("/review", h.handleErrors(h.createReviewHandler(api.ReviewKindReview)))
+	router.POST("/compare", h.handleErrors(h.createReviewHandler(api.ReviewKindCompare)))
+	router.NoRoute(h.handleErrors(func(*gin.Context) error {
 		return newResponseError(http.StatusNotFound, api.ErrorCodeNotFound, "route does not exist")
 	}))
-	return router
+	return router, nil
 }
 
 func (h Handlers) getHealth(c *gin.Context) error {
-	if err := h.Database.Ping(c.Request.Context()); err != nil {
-		return newResponseError(http.StatusServiceUnavailable, api.ErrorCodeDatabaseUnavailable, "database is unreachable")
+	if err := h.Quota.CheckConnection(c.Request.Context()); err != nil {
+		return err
 	}
 	c.Status(http.StatusNoContent)
 	return nil

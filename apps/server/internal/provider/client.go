@@ -3,95 +3,114 @@ package provider
 
 import (
 	"context"
-	"encoding/base64"
-	"encoding/json"
-	"errors"
 	"fmt"
+	"net/http"
+	"runtime"
 
 	"github.com/openai/openai-go/v3"
 	"github.com/openai/openai-go/v3/option"
-	"github.com/openai/openai-go/v3/shared"
+	"golang.org/x/sync/semaphore"
 )
 
-// ErrFailed means that the provider was unreachable or answered with an error.
-var ErrFailed = errors.New("provider call failed")
+const maxResponseBytes = 1 << 20
 
-// Part is one piece of the user message: a JPEG image if JPEG is set, otherwise Text.
-type Part struct {
-	Text string
-	JPEG []byte
-}
-
-// Prompt is one request for a JSON reply that follows ReplySchema.
-type Prompt struct {
-	SystemMessage string
-	UserParts     []Part
-	ReplySchema   json.RawMessage
-}
-
-// Options select the provider and the model.
+// Options select the provider, the model and the variant of the protocol.
 type Options struct {
-	BaseURL string
-	APIKey  string
-	Model   string
+	BaseURL        string
+	APIKey         string
+	Model          string
+	ResponseFormat ResponseFormat
+	// MaxTokensParameter is the request property that carries MaxTokens.
+	MaxTokensParameter MaxTokensParameter
+	MaxTokens          int
 }
+
+// TokenUsage holds the token counts that the provider reported.
+type TokenUsage struct {
+	PromptTokens     int64
+	CompletionTokens int64
+}
+
+// Completion is a model's reply.
+type Completion struct {
+	// Text is empty if the reply has no choices or null content.
+	Text string
+	// StopCause is "refusal", "length" or "content_filter" if the model did not finish its reply.
+	StopCause string
+	Usage     TokenUsage
+}
+
+// Call sends an encoded prompt. Each invocation is exactly one provider call. Its error is safe to log.
+type Call func(ctx context.Context) (Completion, error)
 
 // Client sends prompts to one model. It is safe for concurrent use.
 type Client struct {
 	completions openai.ChatCompletionService
-	model       string
+	options     Options
+	// Encoding makes several temporary copies of each photo, so only one encoding runs per processor.
+	encodingSemaphore *semaphore.Weighted
 }
 
 // NewClient returns a Client for options.
 func NewClient(options Options) *Client {
+	transport := http.DefaultTransport.(*http.Transport).Clone()
+	transport.MaxIdleConnsPerHost = transport.MaxIdleConns
 	// openai.NewClient would read OPENAI_* variables and could send that key to another provider.
 	return &Client{
 		completions: openai.NewChatCompletionService(
 			option.WithBaseURL(options.BaseURL),
 			option.WithAPIKey(options.APIKey),
+			option.WithHTTPClient(&http.Client{Transport: transport}),
 			option.WithMaxRetries(0),
+			option.WithMiddleware(limitResponseSize),
 		),
-		model: options.Model,
+		options:           options,
+		encodingSemaphore: semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0))),
 	}
 }
 
-// Complete returns the text of the model's reply, which is empty if the reply has no choices.
-func (c *Client) Complete(ctx context.Context, prompt Prompt) (string, error) {
-	completion, err := c.completions.New(ctx, openai.ChatCompletionNewParams{
-		Model: c.model,
-		Messages: []openai.ChatCompletionMessageParamUnion{
-			openai.SystemMessage(prompt.SystemMessage),
-			openai.UserMessage(convertParts(prompt.UserParts)),
-		},
-		ResponseFormat: openai.ChatCompletionNewParamsResponseFormatUnion{
-			OfJSONSchema: &shared.ResponseFormatJSONSchemaParam{
-				JSONSchema: shared.ResponseFormatJSONSchemaJSONSchemaParam{
-					Name:   "fit_review",
-					Strict: openai.Bool(true),
-					Schema: prompt.ReplySchema,
-				},
-			},
-		},
-	})
+// PrepareCall encodes prompt once. The Call does not retain prompt, so its photos can be freed
+// while the provider works.
+func (c *Client) PrepareCall(ctx context.Context, prompt Prompt) (Call, error) {
+	if err := c.encodingSemaphore.Acquire(ctx, 1); err != nil {
+		return nil, context.Cause(ctx)
+	}
+	defer c.encodingSemaphore.Release(1)
+	body, err := buildRequest(c.options, prompt).MarshalJSON()
 	if err != nil {
-		return "", fmt.Errorf("%w: %w", ErrFailed, err)
+		return nil, fmt.Errorf("encode provider request: %w", err)
 	}
-	if len(completion.Choices) == 0 {
-		return "", nil
-	}
-	return completion.Choices[0].Message.Content, nil
+	return func(ctx context.Context) (Completion, error) { return c.sendRequest(ctx, body) }, nil
 }
 
-func convertParts(parts []Part) []openai.ChatCompletionContentPartUnionParam {
-	converted := make([]openai.ChatCompletionContentPartUnionParam, len(parts))
-	for index, part := range parts {
-		if part.JPEG == nil {
-			converted[index] = openai.TextContentPart(part.Text)
-			continue
-		}
-		converted[index] = openai.ImageContentPart(openai.ChatCompletionContentPartImageImageURLParam{
-			URL: "data:image/jpeg;base64," + base64.StdEncoding.EncodeToString(part.JPEG),
-		})
+func (c *Client) sendRequest(ctx context.Context, body []byte) (Completion, error) {
+	var response *http.Response
+	reply, err := c.completions.New(ctx, openai.ChatCompletionNewParams{},
+		option.WithRequestBody("application/json", body), option.WithResponseInto(&response))
+	if err != nil {
+		return Completion{}, classifyError(ctx, err, response)
 	}
-	return converted
+	completion := Completion{
+		Usage: TokenUsage{PromptTokens: reply.Usage.PromptTokens, CompletionTokens: reply.Usage.CompletionTokens},
+	}
+	if len(reply.Choices) == 0 {
+		return completion, nil
+	}
+	choice := reply.Choices[0]
+	completion.Text = choice.Message.Content
+	switch {
+	case choice.Message.Refusal != "":
+		completion.StopCause = "refusal"
+	case choice.FinishReason == "length", choice.FinishReason == "content_filter":
+		completion.StopCause = choice.FinishReason
+	}
+	return completion, nil
+}
+
+func limitResponseSize(request *http.Request, next option.MiddlewareNext) (*http.Response, error) {
+	response, err := next(request)
+	if err == nil {
+		response.Body = http.MaxBytesReader(nil, response.Body, maxResponseBytes)
+	}
+	return response, err
 }

@@ -1,26 +1,46 @@
-// Package quota counts successful AI calls per install and UTC date.
+// Package quota limits AI calls per install, per client address and over all installs.
 package quota
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
 
-// reservationLifetime outlasts the longest provider call and frees the reservations of a killed server.
-const reservationLifetime = 90 * time.Second
+const (
+	// UsageQuery is the statement behind GetUsage. The benchmark gives the same text to pgbench.
+	UsageQuery = "SELECT success_count FROM install_usages WHERE install_id = ? AND usage_date = ?"
+	// OperationTimeout bounds each Store method, so an unresponsive database counts as unavailable.
+	OperationTimeout = 3 * time.Second
+
+	retentionDayCount = 2
+)
 
 var (
 	// ErrExhausted means that the install's successful calls have reached the daily limit.
 	ErrExhausted = errors.New("daily quota is exhausted")
 	// ErrReserved means that calls still in flight occupy the rest of the install's quota.
 	ErrReserved = errors.New("remaining quota is reserved by calls in flight")
+	// ErrGlobalLimit means that the provider calls of all installs have reached the daily limit.
+	ErrGlobalLimit = errors.New("global daily limit of provider calls is reached")
+	// ErrUnavailable wraps every database failure.
+	ErrUnavailable = errors.New("database is unavailable")
 )
+
+// Limits are the maximum counts per UTC date.
+type Limits struct {
+	// InstallDaily limits the successful calls of one install.
+	InstallDaily int
+	// GlobalDaily limits the provider calls of all installs, failed ones included.
+	GlobalDaily int
+}
 
 // Usage is an install's quota on one UTC date.
 type Usage struct {
@@ -29,124 +49,98 @@ type Usage struct {
 	Limit int
 }
 
-// ResetsAt returns the UTC midnight that ends the usage date.
-func (u Usage) ResetsAt() time.Time {
-	return u.Date.AddDate(0, 0, 1)
-}
-
-// Reservation occupies one unit of quota while a provider call runs.
-type Reservation struct {
-	ID        uuid.UUID
-	InstallID uuid.UUID
-	UsageDate time.Time
-	ExpiresAt time.Time
-}
-
 type installUsage struct {
 	InstallID    uuid.UUID `gorm:"primaryKey"`
 	UsageDate    time.Time `gorm:"primaryKey"`
 	SuccessCount int
 }
 
-// Store keeps the quota in PostgreSQL. It is safe for concurrent use across server instances.
-type Store struct {
-	db         *gorm.DB
-	dailyLimit int
-	now        func() time.Time
+type globalUsage struct {
+	UsageDate time.Time `gorm:"primaryKey"`
+	CallCount int
 }
 
-// NewStore returns a Store that allows dailyLimit successful calls per install.
-func NewStore(db *gorm.DB, dailyLimit int, now func() time.Time) *Store {
-	return &Store{db: db, dailyLimit: dailyLimit, now: now}
+// Store keeps the quota in PostgreSQL. It is safe for concurrent use across server instances.
+type Store struct {
+	db     *gorm.DB
+	limits Limits
+	now    func() time.Time
+}
+
+// NewStore returns a Store that enforces limits.
+func NewStore(db *gorm.DB, limits Limits, now func() time.Time) *Store {
+	return &Store{db: db, limits: limits, now: now}
+}
+
+// CheckConnection returns ErrUnavailable if the database does not answer.
+func (s *Store) CheckConnection(ctx context.Context) error {
+	return s.runOperation(ctx, func(db *gorm.DB) error { return db.Exec("SELECT 1").Error })
 }
 
 // GetUsage returns the install's usage on the current UTC date.
-func (s *Store) GetUsage(ctx context.Context, installID uuid.UUID) (Usage, error) {
-	date := truncateToDate(s.now())
-	var row installUsage
-	if err := s.db.WithContext(ctx).Scopes(matchInstallDate(installID, date)).Find(&row).Error; err != nil {
-		return Usage{}, fmt.Errorf("read usage: %w", err)
-	}
-	return Usage{Date: date, Used: row.SuccessCount, Limit: s.dailyLimit}, nil
-}
-
-// Reserve occupies one unit of quota, or returns ErrExhausted or ErrReserved.
-func (s *Store) Reserve(ctx context.Context, installID uuid.UUID) (Reservation, error) {
-	now := s.now()
-	reservation := Reservation{
-		ID:        uuid.New(),
-		InstallID: installID,
-		UsageDate: truncateToDate(now),
-		ExpiresAt: now.Add(reservationLifetime),
-	}
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		// The upsert locks the usage row, which serializes the reservations of one install.
-		successCount, err := addSuccessCount(tx, reservation, 0)
-		if err != nil {
-			return err
-		}
-		if successCount >= s.dailyLimit {
-			return ErrExhausted
-		}
-		var reservedCount int64
-		err = tx.Model(&Reservation{}).Scopes(matchInstallDate(installID, reservation.UsageDate)).
-			Where("expires_at > ?", now).Count(&reservedCount).Error
-		if err != nil {
-			return err
-		}
-		if successCount+int(reservedCount) >= s.dailyLimit {
-			return ErrReserved
-		}
-		return tx.Create(&reservation).Error
+func (s *Store) GetUsage(ctx context.Context, installID uuid.UUID) (usage Usage, err error) {
+	err = s.runOperation(ctx, func(db *gorm.DB) (err error) {
+		usage, err = s.readUsage(db, installID)
+		return err
 	})
-	if err != nil {
-		return Reservation{}, fmt.Errorf("reserve quota: %w", err)
-	}
-	return reservation, nil
+	return usage, err
 }
 
-// Commit counts the reservation as a success on the date that it was made.
-func (s *Store) Commit(ctx context.Context, reservation Reservation) (Usage, error) {
-	usage := Usage{Date: reservation.UsageDate, Limit: s.dailyLimit}
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if usage.Used, err = addSuccessCount(tx, reservation, 1); err != nil {
-			return err
+// CountProviderCall adds one call to the global count, or returns ErrGlobalLimit.
+func (s *Store) CountProviderCall(ctx context.Context) error {
+	return s.runOperation(ctx, func(db *gorm.DB) error {
+		upsert := db.Clauses(clause.OnConflict{
+			Columns:   []clause.Column{{Name: "usage_date"}},
+			DoUpdates: clause.Assignments(map[string]any{"call_count": gorm.Expr("global_usages.call_count + 1")}),
+			Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("global_usages.call_count < ?", s.limits.GlobalDaily)}},
+		}).Create(&globalUsage{UsageDate: truncateToDate(s.now()), CallCount: 1})
+		if upsert.Error == nil && upsert.RowsAffected == 0 {
+			return ErrGlobalLimit
 		}
-		return tx.Delete(&reservation).Error
+		return upsert.Error
 	})
-	if err != nil {
-		return Usage{}, fmt.Errorf("commit reservation: %w", err)
-	}
-	return usage, nil
 }
 
-// Release frees the reservation without counting it.
-func (s *Store) Release(ctx context.Context, reservation Reservation) error {
-	if err := s.db.WithContext(ctx).Delete(&reservation).Error; err != nil {
-		return fmt.Errorf("release reservation: %w", err)
+// DeleteExpiredRows deletes every row older than yesterday. Reservations follow by cascade.
+// It has no OperationTimeout, since its duration grows with the row count.
+func (s *Store) DeleteExpiredRows(ctx context.Context) error {
+	lastExpiredDate := truncateToDate(s.now()).AddDate(0, 0, -retentionDayCount)
+	for _, model := range []any{&installUsage{}, &globalUsage{}} {
+		if err := s.db.WithContext(ctx).Where("usage_date <= ?", lastExpiredDate).Delete(model).Error; err != nil {
+			return fmt.Errorf("delete expired quota rows: %w", err)
+		}
 	}
 	return nil
 }
 
-// addSuccessCount adds increment to the reservation's usage row and returns the new count.
-func addSuccessCount(tx *gorm.DB, reservation Reservation, increment int) (int, error) {
-	row := installUsage{InstallID: reservation.InstallID, UsageDate: reservation.UsageDate, SuccessCount: increment}
-	err := tx.Clauses(
-		clause.OnConflict{
-			Columns: []clause.Column{{Name: "install_id"}, {Name: "usage_date"}},
-			DoUpdates: clause.Assignments(map[string]any{
-				"success_count": gorm.Expr("install_usages.success_count + excluded.success_count"),
-			}),
-		},
-		clause.Returning{Columns: []clause.Column{{Name: "success_count"}}},
-	).Create(&row).Error
-	return row.SuccessCount, err
+func (s *Store) readUsage(db *gorm.DB, installID uuid.UUID) (Usage, error) {
+	usage := Usage{Date: truncateToDate(s.now()), Limit: s.limits.InstallDaily}
+	// This is the most frequent query. Row skips reflection, and pgtype.UUID skips a conversion to text.
+	err := db.Raw(UsageQuery, pgtype.UUID{Bytes: installID, Valid: true}, usage.Date).Row().Scan(&usage.Used)
+	if errors.Is(err, sql.ErrNoRows) {
+		return usage, nil
+	}
+	return usage, err
 }
 
-func matchInstallDate(installID uuid.UUID, date time.Time) func(*gorm.DB) *gorm.DB {
-	return func(db *gorm.DB) *gorm.DB {
-		return db.Where("install_id = ? AND usage_date = ?", installID, date)
+// runOperation applies OperationTimeout and wraps every error except a refusal in ErrUnavailable.
+func (s *Store) runOperation(ctx context.Context, operation func(db *gorm.DB) error) error {
+	ctx, cancel := context.WithTimeout(ctx, OperationTimeout)
+	defer cancel()
+	err := operation(s.db.WithContext(ctx))
+	if err == nil || errors.Is(err, ErrExhausted) || errors.Is(err, ErrReserved) || errors.Is(err, ErrGlobalLimit) {
+		return err
 	}
+	return fmt.Errorf("%w: %w", ErrUnavailable, err)
+}
+
+func (s *Store) runTransaction(ctx context.Context, operation func(tx *gorm.DB) error) error {
+	return s.runOperation(ctx, func(db *gorm.DB) error { return db.Transaction(operation) })
+}
+
+// GetResetTime returns the first UTC midnight after instant, when the daily counts restart.
+func GetResetTime(instant time.Time) time.Time {
+	return truncateToDate(instant).AddDate(0, 0, 1)
 }
 
 func truncateToDate(instant time.Time) time.Time {

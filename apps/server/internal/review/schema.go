@@ -1,58 +1,39 @@
 package review
 
 import (
-	"encoding/json"
-	"fmt"
 	"slices"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	orderedmap "github.com/pb33f/ordered-map/v2"
 
 	"basteline/server/api"
 )
 
-// replySchema describes the part of api.ReviewResult that the model writes.
-type replySchema struct {
-	validator *openapi3.Schema
-	// strictJSON is the subset of JSON Schema that providers accept as a strict response format.
-	strictJSON json.RawMessage
+// buildReplySchema returns the part of the contract's ReviewResult that the model writes, so
+// sections, body areas and length limits are defined only in openapi.yaml.
+func buildReplySchema(kind api.ReviewKind) *openapi3.Schema {
+	result := api.GetSchema("ReviewResult")
+	names := slices.DeleteFunc(slices.Clone(result.Required), func(name string) bool { return name == "quota" })
+	if kind == api.ReviewKindCompare {
+		names = append(names, "summary")
+	}
+	schema := openapi3.NewObjectSchema().WithRequired(names)
+	for _, name := range names {
+		schema.WithPropertyRef(name, result.Properties[name])
+	}
+	return schema
 }
 
-// loadReplySchemas derives the schemas from openapi.yaml, so sections and body areas are defined once.
-func loadReplySchemas() (map[api.ReviewKind]replySchema, error) {
-	document, err := api.LoadDocument()
-	if err != nil {
-		return nil, err
-	}
-	result := document.Components.Schemas["ReviewResult"].Value
-	sections := slices.DeleteFunc(slices.Clone(result.Required), func(name string) bool { return name == "quota" })
-	sectionsByKind := map[api.ReviewKind][]string{
-		api.ReviewKindReview:  sections,
-		api.ReviewKindCompare: slices.Concat(sections, []string{"summary"}),
-	}
-
-	schemas := map[api.ReviewKind]replySchema{}
-	for kind, names := range sectionsByKind {
-		validator := openapi3.NewObjectSchema().WithRequired(names)
-		for _, name := range names {
-			validator.WithPropertyRef(name, result.Properties[name])
-		}
-		strictJSON, err := json.Marshal(convertToStrictSchema(validator))
-		if err != nil {
-			return nil, fmt.Errorf("encode reply schema for kind %s: %w", kind, err)
-		}
-		schemas[kind] = replySchema{validator: validator, strictJSON: strictJSON}
-	}
-	return schemas, nil
-}
-
-// convertToStrictSchema inlines references and omits length limits, which strict mode rejects.
+// convertToStrictSchema returns the subset of JSON Schema that providers accept as a strict
+// response format: no references, no length limits and no optional properties.
 func convertToStrictSchema(schema *openapi3.Schema) map[string]any {
 	strict := map[string]any{"type": schema.Type}
 	switch {
 	case schema.Type.Is(openapi3.TypeObject):
-		properties := map[string]any{}
-		for name, property := range schema.Properties {
-			properties[name] = convertToStrictSchema(property.Value)
+		// A model writes properties in schema order, and evidence must precede its conclusions.
+		properties := orderedmap.New[string, any]()
+		for _, name := range schema.Required {
+			properties.Set(name, convertToStrictSchema(schema.Properties[name].Value))
 		}
 		strict["properties"] = properties
 		strict["required"] = schema.Required

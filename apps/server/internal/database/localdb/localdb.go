@@ -1,4 +1,4 @@
-// Package localdb creates and drops databases for the dev entry and the tests.
+// Package localdb creates and drops databases for the dev entry, the benchmarks and the tests.
 // The production binary does not import it.
 package localdb
 
@@ -19,6 +19,8 @@ import (
 const (
 	defaultServerURL           = "postgres://localhost:5432/postgres"
 	duplicateDatabaseErrorCode = "42P04"
+	// PostgreSQL reports a unique violation when a concurrent CREATE DATABASE commits first.
+	uniqueViolationErrorCode = "23505"
 )
 
 // Create creates the named database, unless it exists, on the server at DATABASE_URL
@@ -30,7 +32,8 @@ func Create(ctx context.Context, name string) (string, error) {
 	}
 	err = executeStatement(ctx, "CREATE DATABASE ?", name)
 	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
-	alreadyExists := isPostgresError && postgresError.Code == duplicateDatabaseErrorCode
+	alreadyExists := isPostgresError &&
+		(postgresError.Code == duplicateDatabaseErrorCode || postgresError.Code == uniqueViolationErrorCode)
 	if err != nil && !alreadyExists {
 		return "", fmt.Errorf("create database %s: %w", name, err)
 	}
@@ -48,7 +51,7 @@ func getServerURL() string {
 }
 
 func executeStatement(ctx context.Context, statement, databaseName string) error {
-	server, err := database.Open(ctx, getServerURL())
+	server, err := database.Open(ctx, getServerURL(), 1)
 	if err != nil {
 		return err
 	}
