@@ -3,6 +3,7 @@ import {
   ImageFormat,
   MipmapMode,
   Skia,
+  type SkCanvas,
   type SkImage,
 } from "@shopify/react-native-skia";
 
@@ -29,7 +30,11 @@ export function readImage<Result>(
 }
 
 /** Scales the image down to maxLongEdge and encodes it. Skia's encoder writes no metadata. */
-export function encodeJpeg(image: SkImage, maxLongEdge: number): EncodedJpeg {
+export function encodeJpeg(
+  image: SkImage,
+  maxLongEdge: number,
+  drawOverlay?: (canvas: SkCanvas, size: { width: number; height: number }) => void
+): EncodedJpeg {
   const scale = Math.min(1, maxLongEdge / Math.max(image.width(), image.height()));
   const width = Math.max(1, Math.round(image.width() * scale));
   const height = Math.max(1, Math.round(image.height() * scale));
@@ -45,6 +50,7 @@ export function encodeJpeg(image: SkImage, maxLongEdge: number): EncodedJpeg {
         FilterMode.Linear,
         MipmapMode.Nearest
       );
+    drawOverlay?.(surface.getCanvas(), { width, height });
     const snapshot = surface.makeImageSnapshot();
     const bytes = snapshot.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
     snapshot.dispose();
