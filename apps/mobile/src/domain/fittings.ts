@@ -1,5 +1,6 @@
 import { getNextRound } from "./fittingChain";
 import type { ActionContext, ProjectRecords } from "./journal";
+import { patchProject } from "./projects";
 import { findById, patchById, upsertById } from "./recordList";
 import type { FittingDetails } from "./schemas/fitting";
 
@@ -26,4 +27,12 @@ export function rateFitting(
   rating: number | null
 ): ProjectRecords {
   return { ...records, fittings: patchById(records.fittings, fittingId, { rating }) };
+}
+
+/** Marks one round as wearable, which clears the previous one. Null leaves the project without one. */
+export function setWearableFitting(
+  records: ProjectRecords,
+  fittingId: string | null
+): ProjectRecords {
+  return patchProject(records, { wearableFittingId: fittingId });
 }

@@ -1,0 +1,117 @@
+import { replaceAlterations } from "./alterations";
+import { sortFittingsNewestFirst } from "./fittingChain";
+import { setWearableFitting } from "./fittings";
+import { findFollowUpResult } from "./issueHistory";
+import { applyIssueStatus, deleteIssues, isIssueUnresolved } from "./issues";
+import type { ProjectRecords } from "./journal";
+import { deletePhotos } from "./photos";
+import { filterByFitting, findById, removeById } from "./recordList";
+import type { Alteration } from "./schemas/alteration";
+import type { Fitting } from "./schemas/fitting";
+import type { Issue } from "./schemas/issue";
+
+/** Returns the earliest round that directly follows the fitting. */
+export function findNextFitting(
+  fittings: readonly Fitting[],
+  fittingId: string
+): Fitting | undefined {
+  return sortFittingsNewestFirst(fittings)
+    .filter((fitting) => fitting.previousFittingId === fittingId)
+    .at(-1);
+}
+
+/**
+ * Deletes the fitting with its photos, issues, alterations, reviews and cards. If a round follows
+ * it, its alterations and reversals move to the previous round and its ongoing issues to the next.
+ */
+export function deleteFitting(records: ProjectRecords, fittingId: string): ProjectRecords {
+  const fitting = findById(records.fittings, fittingId);
+  if (!fitting) return records;
+  const nextFitting = findNextFitting(records.fittings, fittingId);
+  const detachedRecords = nextFitting
+    ? moveHistory(records, fitting, nextFitting.id)
+    : rollBackHistory(records, fittingId);
+  return removeFitting(deleteOwnedRecords(detachedRecords, fittingId), fitting);
+}
+
+function moveHistory(
+  records: ProjectRecords,
+  fitting: Fitting,
+  nextFittingId: string
+): ProjectRecords {
+  const issues = records.issues.map((issue) => {
+    // An issue that a later round checked was unresolved at this one, whatever its status is now.
+    const isOngoing = isIssueUnresolved(issue) || issue.followUpResults.length > 0;
+    return issue.fittingId === fitting.id && isOngoing
+      ? { ...removeFollowUpResult(issue, nextFittingId), fittingId: nextFittingId }
+      : issue;
+  });
+  const alterations = records.alterations.flatMap((alteration) =>
+    moveAlteration(alteration, fitting)
+  );
+  return replaceAlterations({ ...records, issues }, alterations);
+}
+
+function moveAlteration(alteration: Alteration, { id, previousFittingId }: Fitting): Alteration[] {
+  const movedAlteration =
+    alteration.fittingId === id ? { ...alteration, fittingId: previousFittingId } : alteration;
+  if (alteration.revertedAtFittingId !== id) return [movedAlteration];
+  // A null revertedAtFittingId means "not reverted", so a reversal cannot move before round 1.
+  // No round that is left on the chain was sewn with this alteration.
+  if (previousFittingId === null) return [];
+  return [{ ...movedAlteration, revertedAtFittingId: previousFittingId }];
+}
+
+/** Returns the pattern and the earlier issues to their state before the fitting. */
+function rollBackHistory(records: ProjectRecords, fittingId: string): ProjectRecords {
+  const issues = records.issues.map((issue) =>
+    findFollowUpResult(issue, fittingId) === "resolved"
+      ? applyIssueStatus(issue, "confirmed")
+      : issue
+  );
+  const alterations = records.alterations
+    .filter((alteration) => alteration.fittingId !== fittingId)
+    .map((alteration) =>
+      alteration.revertedAtFittingId === fittingId
+        ? { ...alteration, revertedAtFittingId: null }
+        : alteration
+    );
+  return replaceAlterations({ ...records, issues }, alterations);
+}
+
+function deleteOwnedRecords(records: ProjectRecords, fittingId: string): ProjectRecords {
+  const reviews = records.reviews.filter(
+    (review) => review.fittingId !== fittingId && review.compareFittingId !== fittingId
+  );
+  const cards = records.cards.filter((card) => card.fittingId !== fittingId);
+  const issues = records.issues
+    .map((issue) => removeFollowUpResult(issue, fittingId))
+    .map((issue) =>
+      issue.reviewId === null || findById(reviews, issue.reviewId)
+        ? issue
+        : { ...issue, reviewId: null }
+    );
+  const issueIds = filterByFitting(issues, fittingId).map((issue) => issue.id);
+  const photoIds = filterByFitting(records.photos, fittingId).map((photo) => photo.id);
+  return deletePhotos(deleteIssues({ ...records, reviews, cards, issues }, issueIds), photoIds);
+}
+
+function removeFollowUpResult(issue: Issue, fittingId: string): Issue {
+  if (findFollowUpResult(issue, fittingId) === null) return issue;
+  const followUpResults = issue.followUpResults.filter(
+    (followUp) => followUp.fittingId !== fittingId
+  );
+  return { ...issue, followUpResults };
+}
+
+function removeFitting(
+  records: ProjectRecords,
+  { id, previousFittingId }: Fitting
+): ProjectRecords {
+  const fittings = removeById(records.fittings, id).map((fitting) =>
+    fitting.previousFittingId === id ? { ...fitting, previousFittingId } : fitting
+  );
+  return records.project.wearableFittingId === id
+    ? setWearableFitting({ ...records, fittings }, null)
+    : { ...records, fittings };
+}
