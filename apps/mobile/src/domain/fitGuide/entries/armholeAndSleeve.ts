@@ -1,0 +1,136 @@
+import type { GuideEntry } from "../GuideEntry";
+
+export const armholeAndSleeveEntries: GuideEntry[] = [
+  {
+    id: "armholeGape",
+    area: "armhole",
+    garmentParts: ["bodice"],
+    startingAmount: { cm: 1, in: 0.375 },
+    confusedWith: ["bustStrain", "shoulderSlopeShallow"],
+    searchTerms: "gaping armscye sleeveless 袖笼",
+    text: {
+      en: {
+        title: "Front armhole gapes",
+        symptom: "The front armhole edge buckles and stands away.",
+        cause: "The front may need more of its shaping in the bust dart.",
+        test: "Pin a dart from the gap toward the bust point.",
+        change:
+          "Close that dart on the pattern and rotate it into the side dart. Redraw the armhole.",
+        amountNote: "At the armhole edge.",
+      },
+      zh: {
+        title: "前袖窿起空",
+        symptom: "前袖窿边鼓起，不服帖。",
+        cause: "可能是胸省量不足。",
+        test: "从起空处向胸点别一个省。",
+        change: "在纸样上合并这个省，转移到侧缝省，再画顺袖窿。",
+        amountNote: "袖窿边上的省量。",
+      },
+    },
+  },
+  {
+    id: "armholeDeep",
+    area: "armhole",
+    garmentParts: ["sleeve"],
+    startingAmount: { cm: 1.3, in: 0.5 },
+    confusedWith: ["backNarrow", "sleeveNarrow"],
+    searchTerms: "low armscye mobility raise arms 袖窿过深 袖笼",
+    text: {
+      en: {
+        title: "Garment lifts with the arm",
+        symptom: "Raising an arm pulls up the whole side, with lines from the underarm.",
+        cause: "The armhole may be too deep, which ties the sleeve to the side seam.",
+        test: "Open the underarm seam, baste in a patch and raise the arm again.",
+        change: "Raise the underarm on the front, the back and the sleeve.",
+        amountNote: "At the underarm.",
+      },
+      zh: {
+        title: "抬手时衣身被带起",
+        symptom: "一抬手，整侧衣身被拉起，腋下出现拉纹。",
+        cause: "可能是袖窿过深，袖子牵住了侧缝。",
+        test: "拆开腋下，假缝一块补布，再抬手试试。",
+        change: "前片、后片和袖子的腋下点一起抬高。",
+        amountNote: "腋下点抬高的量。",
+      },
+    },
+  },
+  {
+    id: "sleeveNarrow",
+    area: "sleeve",
+    garmentParts: ["sleeve"],
+    startingAmount: { cm: 1.3, in: 0.5 },
+    confusedWith: ["sleeveCapLow", "backNarrow"],
+    searchTerms: "full bicep biceps arm adjustment 袖肥不足",
+    text: {
+      en: {
+        title: "Tight rings on the upper sleeve",
+        symptom: "Taut horizontal lines circle the upper sleeve.",
+        cause: "The sleeve may have too little ease at the biceps line.",
+        test: "Slash down the centre of the sleeve, bend the arm and measure the opening.",
+        change: "Slash and spread the sleeve, then check the cap height and the cap seam length.",
+        amountNote: "In total. Add more until the arm bends freely.",
+      },
+      zh: {
+        title: "袖子上段有紧绷横纹",
+        symptom: "袖子上段有一圈圈绷紧的横纹。",
+        cause: "可能是袖肥的放松量不足。",
+        test: "沿袖中线剪开，弯曲手臂，量出张开的量。",
+        change: "剪开拉展袖片，再核对袖山高和袖山弧线长度。",
+        amountNote: "总量。继续加到手臂能自如弯曲为止。",
+      },
+    },
+  },
+  {
+    id: "sleeveCapLow",
+    area: "sleeve",
+    garmentParts: ["sleeve"],
+    startingAmount: { cm: 1, in: 0.375 },
+    confusedWith: ["sleeveNarrow", "shoulderSeamShort"],
+    searchTerms: "sleeve head cap height drag lines 袖山高不足",
+    text: {
+      en: {
+        title: "Diagonals on both sides of the cap",
+        symptom: "Lines run down from the top of the sleeve on both sides, like a tent.",
+        cause: "The sleeve cap may be too low.",
+        test: "Unpick the top of the cap, let the sleeve drop and measure the gap.",
+        change: "Raise the cap by the gap and check its seam length against the armhole.",
+        amountNote: "At the top of the cap.",
+      },
+      zh: {
+        title: "袖山两侧有斜纹",
+        symptom: "斜纹从袖山顶向前后两侧呈八字形展开。",
+        cause: "可能是袖山高不足。",
+        test: "拆开袖山顶部，让袖子自然落下，量出空隙。",
+        change: "按空隙加高袖山，再核对袖山弧线与袖窿的长度。",
+        amountNote: "袖山顶点抬高的量。",
+      },
+    },
+  },
+  {
+    id: "sleeveCapPuckers",
+    area: "sleeve",
+    garmentParts: ["sleeve"],
+    startingAmount: { cm: 0.6, in: 0.25 },
+    confusedWith: ["shoulderSeamLong"],
+    searchTerms: "sleeve head ease gathers pleats 袖山吃势过多",
+    text: {
+      en: {
+        title: "Puckers along the sleeve cap",
+        symptom: "Small gathers crowd the seam at the top of the sleeve.",
+        cause: "The cap seam may be too long for the armhole in this fabric.",
+        test: "Pin out the surplus, then measure the cap seam and the armhole.",
+        change:
+          "Reduce the cap ease by folding a tuck across the cap. A woven still needs some ease.",
+        amountNote: "Off the cap height.",
+      },
+      zh: {
+        title: "袖山起碎褶",
+        symptom: "袖山顶部的缝线处挤满小碎褶。",
+        cause: "对这种面料来说，可能是袖山吃势过多。",
+        test: "别掉多余的量，再分别量袖山弧线和袖窿弧线。",
+        change: "横向折叠袖山以减少吃势。梭织面料仍需保留一些吃势。",
+        amountNote: "袖山高减去的量。",
+      },
+    },
+  },
+];
