@@ -1,5 +1,13 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import {
+  Children,
+  isValidElement,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from "react-native";
 
 import { playHaptic } from "../haptics";
 import { Text } from "./Text";
@@ -49,15 +57,41 @@ interface ChipGroupProps {
 export function ChipGroup({ children, layout = "wrap" }: ChipGroupProps): ReactElement {
   const styles = useStyles();
   if (layout === "wrap") return <View style={styles.wrapGroup}>{children}</View>;
+  return <ScrollingChipGroup>{children}</ScrollingChipGroup>;
+}
+
+/** Keeps the selected chip in view. */
+function ScrollingChipGroup({ children }: Pick<ChipGroupProps, "children">): ReactElement {
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const [chipCenters, setChipCenters] = useState<Record<number, number>>({});
+  const chips = Children.toArray(children).filter(isValidElement<ChipProps>);
+  const selectedCenter = chipCenters[chips.findIndex((chip) => chip.props.isSelected)];
+
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+  }, [selectedCenter, windowWidth]);
+
+  function storeChipCenter(index: number, { x, width }: LayoutRectangle): void {
+    setChipCenters((centers) => ({ ...centers, [index]: x + width / 2 }));
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollGroup}
       contentContainerStyle={styles.scrollContent}
     >
-      {children}
+      {chips.map((chip, index) => (
+        <View key={chip.key} onLayout={(event) => storeChipCenter(index, event.nativeEvent.layout)}>
+          {chip}
+        </View>
+      ))}
     </ScrollView>
   );
 }

@@ -15,6 +15,8 @@ interface FormChoiceFieldProps<Values extends FieldValues, Output> extends FormT
   customLabel: string;
   listKeys: readonly string[];
   formatKey: (key: string) => string;
+  /** "scroll" keeps a long list on one line. */
+  layout?: "wrap" | "scroll";
 }
 
 /** Holds either a key of a translated list, chosen with one tap, or the user's own text. */
@@ -25,6 +27,7 @@ export function FormChoiceField<Values extends FieldValues, Output>({
   customLabel,
   listKeys,
   formatKey,
+  layout,
 }: FormChoiceFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const {
@@ -42,7 +45,7 @@ export function FormChoiceField<Values extends FieldValues, Output>({
   return (
     <Column gap="sm">
       <Field label={label}>
-        <ChipGroup>
+        <ChipGroup layout={layout}>
           {listKeys.map((key) => {
             const isSelected = !isCustom && key === value;
             return (
