@@ -1,1 +1,23 @@
-export const fitGuide = {} as const;
+export const fitGuide = {
+  title: "Fit guide",
+  search: "Search a symptom or a name",
+  allAreas: "All",
+  noResult: {
+    title: "No problem matches",
+    message: "Describe what you see, such as “gapes” or “folds”, or try a usual name such as FBA.",
+    showAll: "Show all problems",
+  },
+  entry: {
+    symptom: "What you see",
+    cause: "Likely cause",
+    test: "Test it on the muslin",
+    change: "If the test helps",
+    startingAmount: "Start with",
+    amountCaveat: "What you pin out on the muslin overrides this figure.",
+    confusedWith: "Often confused with",
+    addToThisFitting: "Add to this fitting",
+    addToFitting: "Add to a fitting",
+    chooseFitting: "Add to which fitting?",
+  },
+  legend: { problem: "The problem", target: "Where it belongs" },
+} as const;
