@@ -8,6 +8,17 @@ const APP_IDENTIFIER = "app.basteline";
 const ASYNC_STORAGE_SIZE_MB = 512;
 const usageDescriptions = englishStrings.ios;
 
+/** Release builds refuse cleartext HTTP, so with any other URL every review would fail on the phone. */
+function getApiBaseUrl(): string {
+  const apiBaseUrl = process.env.API_BASE_URL || "http://localhost:8080";
+  if (process.env.NODE_ENV === "production" && URL.parse(apiBaseUrl)?.protocol !== "https:") {
+    throw new Error(
+      `API_BASE_URL must be an https URL in a release build, but it is "${apiBaseUrl}"`
+    );
+  }
+  return apiBaseUrl;
+}
+
 /** Android caps the AsyncStorage database at 6 MB by default. */
 const withAsyncStorageSize: ConfigPlugin = (config) =>
   withGradleProperties(config, (gradleConfig) => {
@@ -26,6 +37,7 @@ const config: ExpoConfig = {
   version,
   platforms: ["ios", "android"],
   orientation: "portrait",
+  icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   locales: { en: "./locales/en.json", "zh-Hans": "./locales/zh-Hans.json" },
   ios: {
@@ -35,6 +47,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_IDENTIFIER,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon-foreground.png",
+      backgroundImage: "./assets/adaptive-icon-background.png",
+      monochromeImage: "./assets/adaptive-icon-monochrome.png",
+    },
     // The default backup uploads photos to a cloud drive and stops at 25 MB.
     allowBackup: false,
     blockedPermissions: [
@@ -43,7 +60,16 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    "expo-localization",
+    ["expo-localization", { supportedLocales: ["en", "zh-Hans"] }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-light.png",
+        imageWidth: 200,
+        backgroundColor: "#FAFAF8",
+        dark: { image: "./assets/splash-dark.png", backgroundColor: "#161412" },
+      },
+    ],
     "@react-native-community/datetimepicker",
     [
       "expo-image-picker",
@@ -69,7 +95,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiBaseUrl: process.env.API_BASE_URL ?? "http://localhost:8080" },
+  extra: { apiBaseUrl: getApiBaseUrl() },
 };
 
 export default withAsyncStorageSize(config);

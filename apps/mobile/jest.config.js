@@ -24,7 +24,11 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject("ios"), createProject("android")],
+  projects: [
+    createProject("ios"),
+    createProject("android"),
+    { displayName: "Config", testMatch: ["<rootDir>/__tests__/*.test.ts"] },
+  ],
   testTimeout: 120_000,
   workerIdleMemoryLimit: "1GB",
 };
