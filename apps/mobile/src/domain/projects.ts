@@ -1,4 +1,5 @@
 import type { Journal, ProjectRecords } from "./journal";
+import { findById } from "./recordList";
 import type { Project } from "./schemas/project";
 
 /** Returns the records of a new project in which every field absent from `fields` is empty. */
@@ -34,6 +35,19 @@ export function patchProject(records: ProjectRecords, patch: Partial<Project>): 
   return { ...records, project: { ...records.project, ...patch } };
 }
 
+/** Like patchProject, and clears the fabricId of each fitting whose fabric `details` removes. */
+export function saveProjectDetails(
+  records: ProjectRecords,
+  details: Partial<Project> & Pick<Project, "fabrics">
+): ProjectRecords {
+  const fittings = records.fittings.map((fitting) =>
+    fitting.fabricId === null || findById(details.fabrics, fitting.fabricId)
+      ? fitting
+      : { ...fitting, fabricId: null }
+  );
+  return { ...patchProject(records, details), fittings };
+}
+
 /** Deletes the project with all its records, and unlinks the projects copied from it. */
 export function deleteProject(journal: Journal, projectId: string): Journal {
   const nextJournal = new Map(journal);
@@ -47,9 +61,20 @@ export function deleteProject(journal: Journal, projectId: string): Journal {
 }
 
 export function sortProjectsByUpdate(journal: Journal): ProjectRecords[] {
+  return sortProjectsNewestFirst(journal, "updatedAt");
+}
+
+export function sortProjectsByCreation(journal: Journal): ProjectRecords[] {
+  return sortProjectsNewestFirst(journal, "createdAt");
+}
+
+function sortProjectsNewestFirst(
+  journal: Journal,
+  key: "createdAt" | "updatedAt"
+): ProjectRecords[] {
   // ISO timestamps sort as plain strings; localeCompare is far slower on Hermes.
   return [...journal.values()].sort(
     ({ project: first }, { project: second }) =>
-      Number(first.updatedAt < second.updatedAt) - Number(first.updatedAt > second.updatedAt)
+      Number(first[key] < second[key]) - Number(first[key] > second[key])
   );
 }
