@@ -1,4 +1,30 @@
 import type { projectCopy as english } from "../en/projectCopy";
 import type { Translation } from "../Translation";
 
-export const projectCopy: Translation<typeof english> = {};
+export const projectCopy: Translation<typeof english> = {
+  title: "复制为新项目",
+  confirm: "继续",
+  basis: {
+    wearable: "将复制第 {{round}} 次试衣（可穿版本）之后的纸样。",
+    latest: "还没有标记可穿版本，将复制最近一次（第 {{round}} 次）试衣之后的纸样。",
+    noFittings: "还没有试衣记录，将复制最初的纸样。",
+  },
+  included: "会复制",
+  notSet: "未填写",
+  changes: "纸样修改",
+  noChanges: "没有修改，新项目从原始纸样开始。",
+  excluded: "不会复制",
+  excludedLabel: "不会复制：{{item}}",
+  exclusion: {
+    photos: "照片",
+    measurements: "量体尺寸",
+    notes: "备注和合体笔记",
+    wearer: "穿着者姓名",
+    privateFabrics: "私密面料",
+    fittings: "试衣记录及其问题、分析和卡片",
+    cancelledChanges_other: "{{count}} 项相互抵消的修改",
+    otherChanges_other: "后续或其他试衣中的 {{count}} 项修改",
+  },
+  namePlaceholder: "给新项目起个名字",
+  editorNotice: "沿用“{{name}}”的纸样、修改和裁剪笔记。点“保存”后才会创建项目。",
+};

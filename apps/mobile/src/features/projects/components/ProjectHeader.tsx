@@ -10,6 +10,9 @@ import { WearableBadge } from "@/shared/components/StatusBadges";
 
 import { ProjectCover } from "./ProjectCover";
 
+/** A longer name takes more than two lines of display type beside the cover. */
+const MAX_DISPLAY_NAME_LENGTH = 28;
+
 export function ProjectHeader({ records }: { records: ProjectRecords }): ReactElement {
   const { t } = useTranslation();
   const { formatGarmentType } = useFormatters();
@@ -18,25 +21,30 @@ export function ProjectHeader({ records }: { records: ProjectRecords }): ReactEl
     formatGarmentType(project.garmentType),
     project.sizeCut && t("vocabulary.size", { size: project.sizeCut }),
   ]);
+  const originText = joinDetails([
+    project.patternSource,
+    project.wearerName && t("projects.forWearer", { name: project.wearerName }),
+  ]);
+  const hasLongName = project.name.length > MAX_DISPLAY_NAME_LENGTH;
   return (
-    <Row gap="lg">
+    <Row gap="lg" align="stretch">
       <ProjectCover
         photo={findProjectCover(records)}
         garmentType={project.garmentType}
         width={104}
       />
-      <Column fill gap="xs">
+      <Column fill gap="xs" justify="center">
         {garmentText !== "" && (
           <Text variant="overline" color="textTertiary">
             {garmentText}
           </Text>
         )}
-        <Text variant="display" role="heading">
+        <Text variant={hasLongName ? "heading" : "display"} role="heading">
           {project.name}
         </Text>
-        {project.patternSource !== "" && (
+        {originText !== "" && (
           <Text variant="secondary" color="textSecondary">
-            {project.patternSource}
+            {originText}
           </Text>
         )}
         {project.wearableFittingId !== null && (

@@ -45,6 +45,7 @@ export const ProjectRow = memo(function ProjectRow({
           {joinDetails([
             formatGarmentType(project.garmentType),
             t("projects.fittingCount", { count: fittings.length }),
+            project.wearerName,
           ])}
         </Text>
         <Row wrap gap="xs" style={styles.footer}>

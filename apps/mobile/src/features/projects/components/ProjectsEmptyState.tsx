@@ -15,7 +15,12 @@ import {
 
 const MAX_CIRCLE_DIAMETER = 168;
 
-export function ProjectsEmptyState({ onCreate }: { onCreate: () => void }): ReactElement {
+interface ProjectsEmptyStateProps {
+  onCreate: () => void;
+  onRestore: () => void;
+}
+
+export function ProjectsEmptyState({ onCreate, onRestore }: ProjectsEmptyStateProps): ReactElement {
   const { t } = useTranslation();
   const diameter = Math.min(MAX_CIRCLE_DIAMETER, useWindowDimensions().width * 0.43);
   const illustration = (
@@ -39,6 +44,12 @@ export function ProjectsEmptyState({ onCreate }: { onCreate: () => void }): Reac
         message={t("projects.empty.message")}
       >
         <Button icon="add" label={t("projects.newProject")} onPress={onCreate} />
+        <Button
+          variant="text"
+          size="small"
+          label={t("projects.empty.restore")}
+          onPress={onRestore}
+        />
       </EmptyState>
       <Row gap="xs" justify="center">
         <Icon name="lock-closed-outline" size={14} color="textTertiary" />

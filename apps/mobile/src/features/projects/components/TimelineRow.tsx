@@ -14,10 +14,9 @@ import {
   StitchLine,
   Text,
 } from "@/design-system";
-import { isIssueUnresolved } from "@/domain/issues";
 import type { ProjectRecords } from "@/domain/journal";
 import { findFittingCover } from "@/domain/photos";
-import { filterByFitting } from "@/domain/recordList";
+import { summarizeRound } from "@/domain/roundSummary";
 import type { Fitting } from "@/domain/schemas/fitting";
 import { joinDetails } from "@/i18n/formatters";
 import { useFormatters } from "@/i18n/LanguageProvider";
@@ -43,9 +42,7 @@ export function TimelineRow({
   const { formatRecentDate } = useFormatters();
   const { clock } = useServices();
   const styles = useStyles();
-  const openIssueCount = filterByFitting(records.issues, fitting.id).filter(
-    isIssueUnresolved
-  ).length;
+  const { openIssueCount, fixedIssueCount, changeDescriptions } = summarizeRound(records, fitting);
 
   return (
     <Row gap="md" align="stretch">
@@ -66,13 +63,21 @@ export function TimelineRow({
             <StarRating rating={fitting.rating} />
           </Row>
           <Text variant="caption" color="textTertiary" numberOfLines={1}>
-            {joinDetails([formatRecentDate(fitting.date, clock.now()), fitting.patternChanges])}
+            {joinDetails([
+              formatRecentDate(fitting.date, clock.now()),
+              changeDescriptions.join(t("projects.listSeparator")),
+            ])}
           </Text>
           <Row wrap gap="xs">
             {records.project.wearableFittingId === fitting.id && <WearableBadge />}
-            {openIssueCount > 0 ? (
-              <OpenIssuesBadge count={openIssueCount} />
-            ) : (
+            {openIssueCount > 0 && <OpenIssuesBadge count={openIssueCount} />}
+            {fixedIssueCount > 0 && (
+              <Badge
+                tone="success"
+                label={t("projects.detail.fixedIssueCount", { count: fixedIssueCount })}
+              />
+            )}
+            {openIssueCount === 0 && fixedIssueCount === 0 && (
               <Badge tone="info" label={t("projects.detail.noOpenIssues")} />
             )}
           </Row>

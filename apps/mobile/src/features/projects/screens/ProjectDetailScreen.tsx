@@ -8,18 +8,20 @@ import {
   Button,
   Column,
   EmptyState,
+  Row,
   Section,
   spacing,
   type SheetAction,
 } from "@/design-system";
 import { sortFittingsNewestFirst } from "@/domain/fittingChain";
 import type { ScreenProps } from "@/navigation/types";
-import { NoteCard } from "@/shared/components/NoteCard";
 import { ScreenHeader } from "@/shared/components/ScreenHeader";
 import { useProjectRecords } from "@/stores/AppStores";
 
 import { ProjectHeader } from "../components/ProjectHeader";
+import { ProjectSections } from "../components/ProjectSections";
 import { TimelineRow } from "../components/TimelineRow";
+import { useProjectDeletion } from "../hooks/useProjectDeletion";
 
 export function ProjectDetailScreen({
   navigation,
@@ -28,6 +30,7 @@ export function ProjectDetailScreen({
   const { t } = useTranslation();
   const { projectId } = route.params;
   const records = useProjectRecords(projectId);
+  const requestDeletion = useProjectDeletion();
   if (!records) return null;
 
   const menuActions: SheetAction[] = [
@@ -35,6 +38,17 @@ export function ProjectDetailScreen({
       label: t("projects.editProject"),
       icon: "create-outline",
       onPress: () => navigation.navigate("ProjectEditor", { projectId }),
+    },
+    {
+      label: t("projectCopy.title"),
+      icon: "copy-outline",
+      onPress: () => navigation.navigate("CopyProject", { projectId }),
+    },
+    {
+      label: t("projects.deletion.action"),
+      icon: "trash-outline",
+      isDestructive: true,
+      onPress: () => requestDeletion(records),
     },
   ];
   return (
@@ -48,6 +62,26 @@ export function ProjectDetailScreen({
         ListHeaderComponent={
           <Column gap="md" style={styles.block}>
             <ProjectHeader records={records} />
+            <Row wrap gap="sm">
+              <Button
+                grow
+                variant="secondary"
+                size="small"
+                icon="git-compare-outline"
+                label={t("projects.detail.compare")}
+                onPress={() => navigation.navigate("Compare", { projectId })}
+                style={styles.halfWidthButton}
+              />
+              <Button
+                grow
+                variant="secondary"
+                size="small"
+                icon="cut-outline"
+                label={t("projects.detail.finalNotes")}
+                onPress={() => navigation.navigate("FinalNotes", { projectId })}
+                style={styles.halfWidthButton}
+              />
+            </Row>
             {records.fittings.length > 0 && <Section title={t("projects.detail.fittings")} />}
           </Column>
         }
@@ -68,11 +102,8 @@ export function ProjectDetailScreen({
             message={t("projects.detail.noFittingsMessage")}
           />
         }
-        ListFooterComponent={
-          <Column gap="md" style={styles.block}>
-            <NoteCard label={t("projects.editor.notes")} text={records.project.notes} />
-          </Column>
-        }
+        ListFooterComponent={<ProjectSections records={records} />}
+        ListFooterComponentStyle={styles.block}
       />
       <BottomBar>
         <Button
@@ -89,4 +120,5 @@ export function ProjectDetailScreen({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
   block: { paddingVertical: spacing.md / 2 },
+  halfWidthButton: { minWidth: "45%" },
 });

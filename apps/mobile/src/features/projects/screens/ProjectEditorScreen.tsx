@@ -1,100 +1,108 @@
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { v4 as createUuid } from "uuid";
-import type { z } from "zod";
 
-import { useToast } from "@/design-system";
-import { createProjectRecords, patchProject, putProject } from "@/domain/projects";
-import { projectSchema } from "@/domain/schemas/project";
-import { GARMENT_TYPES } from "@/domain/vocabulary";
-import { useFormatters } from "@/i18n/LanguageProvider";
+import { Banner, Disclosure, useToast } from "@/design-system";
+import {
+  createProjectRecords,
+  patchProject,
+  putProject,
+  saveProjectDetails,
+} from "@/domain/projects";
 import type { ScreenProps } from "@/navigation/types";
+import { useServices } from "@/services/DeviceServices";
+import { FormDictationField } from "@/shared/dictation/FormDictationField";
 import { EditorScreen } from "@/shared/forms/EditorScreen";
-import { FormChoiceField } from "@/shared/forms/FormChoiceField";
 import { FormTextField } from "@/shared/forms/FormTextField";
 import { useSchemaForm } from "@/shared/forms/useSchemaForm";
 import { useJournalStore, useProjectRecords } from "@/stores/AppStores";
 
-const projectFormSchema = projectSchema.pick({
-  name: true,
-  garmentType: true,
-  patternSource: true,
-  sizeCut: true,
-  notes: true,
-});
-type ProjectFormValues = z.infer<typeof projectFormSchema>;
-
-const EMPTY_VALUES: ProjectFormValues = {
-  name: "",
-  garmentType: "",
-  patternSource: "",
-  sizeCut: "",
-  notes: "",
-};
+import { FabricFields } from "../components/FabricFields";
+import { PatternFields } from "../components/PatternFields";
+import { WearerFields } from "../components/WearerFields";
+import { useProjectCopy } from "../hooks/useProjectCopy";
+import { createFormValues, createProjectFormSchema, type ProjectDetails } from "../projectForm";
 
 export function ProjectEditorScreen({
   navigation,
   route,
 }: ScreenProps<"ProjectEditor">): ReactElement {
   const { t } = useTranslation();
-  const { formatGarmentType } = useFormatters();
+  const { clock } = useServices();
   const showToast = useToast();
   const updateJournal = useJournalStore((state) => state.updateJournal);
   const updateProject = useJournalStore((state) => state.updateProject);
-  const [projectId] = useState(() => route.params.projectId ?? createUuid());
-  const project = useProjectRecords(projectId)?.project;
-  const { control, formState, handleSubmit } = useSchemaForm(
-    projectFormSchema,
-    project ?? EMPTY_VALUES
+  const storedRecords = useProjectRecords(route.params.projectId ?? "");
+  const copySource = useProjectRecords(route.params.copyFromProjectId ?? "");
+  const copy = useProjectCopy(copySource);
+  const [initialRecords] = useState(
+    () =>
+      storedRecords ??
+      copy ??
+      createProjectRecords({ id: createUuid(), name: "" }, clock.now().toISOString())
   );
+  const { project, fittings } = initialRecords;
+  const isNew = route.params.projectId === undefined;
+  const schema = useMemo(() => createProjectFormSchema(t), [t]);
+  const {
+    control,
+    formState: { isDirty, errors },
+    handleSubmit,
+  } = useSchemaForm(schema, createFormValues(project));
 
-  async function saveProject(values: ProjectFormValues): Promise<void> {
-    if (project) {
-      await updateProject(projectId, (records) => patchProject(records, values));
-      navigation.goBack();
-    } else {
+  async function saveProject(details: ProjectDetails): Promise<void> {
+    if (isNew) {
       await updateJournal((journal, { now }) =>
-        putProject(journal, createProjectRecords({ ...values, id: projectId }, now))
+        putProject(
+          journal,
+          patchProject(initialRecords, { ...details, createdAt: now, updatedAt: now })
+        )
       );
-      navigation.replace("ProjectDetail", { projectId });
+      navigation.replace("ProjectDetail", { projectId: project.id });
+    } else {
+      await updateProject(project.id, (records) => saveProjectDetails(records, details));
+      navigation.goBack();
     }
     showToast({ message: t("projects.editor.saved") });
   }
 
   return (
     <EditorScreen
-      title={t(route.params.projectId ? "projects.editProject" : "projects.newProject")}
-      isDirty={formState.isDirty}
+      title={t(isNew ? "projects.newProject" : "projects.editProject")}
+      isDirty={isDirty}
       onSave={handleSubmit(saveProject)}
     >
+      {copySource && (
+        <Banner
+          icon="copy-outline"
+          message={t("projectCopy.editorNotice", { name: copySource.project.name })}
+        />
+      )}
       <FormTextField
         control={control}
         name="name"
         label={t("projects.editor.name")}
-        placeholder={t("projects.editor.namePlaceholder")}
+        placeholder={t(
+          copySource ? "projectCopy.namePlaceholder" : "projects.editor.namePlaceholder"
+        )}
         requiredMessage={t("projects.editor.nameRequired")}
       />
-      <FormChoiceField
-        control={control}
-        name="garmentType"
-        label={t("projects.editor.garmentType")}
-        customLabel={t("projects.editor.customGarmentType")}
-        listKeys={GARMENT_TYPES}
-        formatKey={formatGarmentType}
-      />
-      <FormTextField
-        control={control}
-        name="patternSource"
-        label={t("projects.editor.patternSource")}
-        placeholder={t("projects.editor.patternSourcePlaceholder")}
-      />
-      <FormTextField
-        control={control}
-        name="sizeCut"
-        label={t("projects.editor.sizeCut")}
-        placeholder={t("projects.editor.sizeCutPlaceholder")}
-      />
-      <FormTextField control={control} name="notes" label={t("projects.editor.notes")} multiline />
+      <PatternFields control={control} />
+      <FabricFields control={control} fittings={fittings} />
+      <WearerFields control={control} offersMeasurements={isNew} />
+      <Disclosure
+        label={t("projects.editor.notesAndChanges")}
+        isInitiallyOpen={project.notes !== "" || project.basePatternChanges !== ""}
+        isForcedOpen={Boolean(errors.notes ?? errors.basePatternChanges)}
+      >
+        <FormDictationField control={control} name="notes" label={t("projects.editor.notes")} />
+        <FormDictationField
+          control={control}
+          name="basePatternChanges"
+          label={t("projects.editor.basePatternChanges")}
+          placeholder={t("projects.editor.basePatternChangesPlaceholder")}
+        />
+      </Disclosure>
     </EditorScreen>
   );
 }

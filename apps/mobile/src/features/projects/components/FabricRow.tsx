@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge, ListRow } from "@/design-system";
+import type { Fabric } from "@/domain/schemas/project";
+import { joinDetails } from "@/i18n/formatters";
+
+export function FabricRow({ fabric }: { fabric: Fabric }): ReactElement {
+  const { t } = useTranslation();
+  const { name, fiber, weight, stretchPct, isPrivate } = fabric;
+  const stretchKey = stretchPct === 0 ? "noStretch" : "stretchPercent";
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinDetails([
+        fiber,
+        weight,
+        stretchPct !== null && t(`projects.fabrics.${stretchKey}`, { percent: stretchPct }),
+      ])}
+      trailing={
+        isPrivate && <Badge tone="info" icon="lock-closed" label={t("projects.fabrics.private")} />
+      }
+    />
+  );
+}
