@@ -1,10 +1,14 @@
 import type { View } from "react-native";
 
+export interface PixelSize {
+  width: number;
+  height: number;
+}
+
 export interface ViewCapture {
-  /** Renders the view as a PNG of the given pixel size at destinationUri. */
-  captureView: (
-    view: View,
-    size: { width: number; height: number },
-    destinationUri: string
-  ) => Promise<void>;
+  /**
+   * Renders the view as a PNG at destinationUri. The view must be laid out at `size` physical
+   * pixels. Its ancestors may hide or clip it.
+   */
+  captureView: (view: View, size: PixelSize, destinationUri: string) => Promise<void>;
 }

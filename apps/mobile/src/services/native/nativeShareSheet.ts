@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import Share from "react-native-share";
 
 import type { ShareSheet } from "../shareSheet";
@@ -5,6 +6,7 @@ import type { ShareSheet } from "../shareSheet";
 export const nativeShareSheet: ShareSheet = {
   async shareFiles(uris, mimeType) {
     const { success } = await Share.open({ urls: [...uris], type: mimeType, failOnCancel: false });
-    return success ? "shared" : "cancelled";
+    // Android's send intent has no result, so success is false after most completed shares too.
+    return success || Platform.OS === "android" ? "shared" : "cancelled";
   },
 };
