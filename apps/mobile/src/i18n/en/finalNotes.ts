@@ -1,1 +1,41 @@
-export const finalNotes = {} as const;
+export const finalNotes = {
+  title: "Final notes",
+  saved: "Final notes saved",
+  fitNotes: "Fit notes",
+  fitNotesPlaceholder: "How does it wear? What would you change next time?",
+  cuttingNotes: "Cutting notes",
+  cuttingNotesPlaceholder: "Layout, grain, seam allowances, how much fabric",
+  wearable: {
+    label: "Wearable version",
+    none: "None yet",
+    noFittings: "Record a fitting first.",
+    change: "Change",
+    choose: "Choose",
+  },
+  changes: "Changes to the pattern",
+  copy: "Copy",
+  copied: "Changes copied",
+  copyFailed: "Could not copy the changes. Try again.",
+  scope: {
+    round: "Make these on a fresh copy to repeat round {{round}}.",
+    roundUnchanged: "Round {{round}} was sewn with no recorded changes to the pattern.",
+    noRound: "Made before round 1, and not tried on in this project yet.",
+    noRoundUnchanged: "No changes yet. Those you record at each fitting add up here.",
+  },
+  latestRoundWarning:
+    "No round is marked wearable, so this describes the latest one. Check the fit before you cut.",
+  afterRound: "After round {{round}}",
+  cancelled: "Cancels out",
+  approximatelyCancelled: "Roughly cancels out",
+  noArea: "Other changes",
+  alsoNoted: "Also noted",
+  revertedLater: {
+    heading: "Undone since",
+    caption: "Still counted above, because round {{round}} was sewn with these.",
+  },
+  untried: {
+    heading: "Not tried on yet",
+    caption: "Not counted, because round {{round}} was sewn without these.",
+  },
+  reverted: { heading: "Undone", caption: "Not counted. Leave these out." },
+} as const;

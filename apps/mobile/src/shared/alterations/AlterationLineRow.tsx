@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Column, ListRow, Text } from "@/design-system";
+
+import type { AlterationLine } from "./useAlterationLines";
+
+export function AlterationLineRow({ line }: { line: AlterationLine }): ReactElement {
+  const { description, amount, qualifier, details, isStruckThrough } = line;
+  return (
+    <View accessible>
+      <ListRow
+        title={description}
+        subtitle={details.join("\n")}
+        trailing={
+          <Column align="flex-end" style={styles.figure}>
+            <Text
+              variant="bodyStrong"
+              color={isStruckThrough ? "textTertiary" : "primary"}
+              align="right"
+              style={isStruckThrough && styles.struckThrough}
+            >
+              {amount}
+            </Text>
+            {qualifier !== "" && (
+              <Text variant="captionStrong" color="textSecondary" align="right">
+                {qualifier}
+              </Text>
+            )}
+          </Column>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { maxWidth: "100%", marginLeft: "auto" },
+  struckThrough: { textDecorationLine: "line-through" },
+});
