@@ -1,1 +1,56 @@
-export const compare = {} as const;
+export const compare = {
+  title: "Compare",
+  side: { left: "Round on the left", right: "Round on the right" },
+  swap: "Swap sides",
+  nothingWritten: "Nothing written",
+  empty: {
+    title: "It takes two rounds to compare",
+    message: "After your second fitting, see the photos side by side and what each change solved.",
+  },
+  photos: {
+    layout: "Photo layout",
+    sideBySide: "Side by side",
+    slider: "Slider",
+    divider: "Divider between round {{leftRound}} and round {{rightRound}}",
+    unlabelled: "Photo {{ordinal}}",
+    open: "Open the photo from round {{round}}",
+    none: "Neither round has photos. Add some to each fitting to see them side by side.",
+    noneInRound: "No photos in round {{round}}",
+    noneOfView: "No matching photo in round {{round}}",
+  },
+  alterations: {
+    title: "What changed",
+    none: "No alterations were recorded between these rounds.",
+    removed: "Not in round {{round}}",
+  },
+  issues: {
+    title: "Issues",
+    none: "No issues were open in either round.",
+    foundInRound: "Found in round {{round}}",
+    result: {
+      worsened: "worse in round {{round}}",
+      unchanged: "the same in round {{round}}",
+      improved: "better in round {{round}}",
+    },
+    outcome: {
+      resolved: "Solved",
+      unresolved: "Still open",
+      new: "New",
+      wontfix: "Won’t fix",
+      unchecked: "Not checked",
+    },
+  },
+  diff: {
+    title: "Pattern notes",
+    beforeRound: "Before round {{round}}",
+    same: "No differences",
+    removed: " (removed: {{text}})",
+    added: " (added: {{text}})",
+  },
+  ai: {
+    request: "AI compare",
+    title: "AI comparison",
+    pending: "Comparing the two rounds. This can take up to a minute.",
+    open: { pending: "See progress", done: "Read the full comparison", failed: "Open to retry" },
+  },
+} as const;
