@@ -1,6 +1,7 @@
 import { replaceAlterations } from "./alterations";
 import { sortFittingsNewestFirst } from "./fittingChain";
 import { setWearableFitting } from "./fittings";
+import { removeFollowUpResult } from "./followUpResults";
 import { findFollowUpResult } from "./issueHistory";
 import { applyIssueStatus, deleteIssues, isIssueUnresolved } from "./issues";
 import type { ProjectRecords } from "./journal";
@@ -58,7 +59,7 @@ function moveAlteration(alteration: Alteration, { id, previousFittingId }: Fitti
   if (alteration.revertedAtFittingId !== id) return [movedAlteration];
   // A null revertedAtFittingId means "not reverted", so a reversal cannot move before round 1.
   // No round that is left on the chain was sewn with this alteration.
-  if (previousFittingId === null) return [];
+  if (previousFittingId === null && movedAlteration.fittingId === null) return [];
   return [{ ...movedAlteration, revertedAtFittingId: previousFittingId }];
 }
 
@@ -94,14 +95,6 @@ function deleteOwnedRecords(records: ProjectRecords, fittingId: string): Project
   const issueIds = filterByFitting(issues, fittingId).map((issue) => issue.id);
   const photoIds = filterByFitting(records.photos, fittingId).map((photo) => photo.id);
   return deletePhotos(deleteIssues({ ...records, reviews, cards, issues }, issueIds), photoIds);
-}
-
-function removeFollowUpResult(issue: Issue, fittingId: string): Issue {
-  if (findFollowUpResult(issue, fittingId) === null) return issue;
-  const followUpResults = issue.followUpResults.filter(
-    (followUp) => followUp.fittingId !== fittingId
-  );
-  return { ...issue, followUpResults };
 }
 
 function removeFitting(

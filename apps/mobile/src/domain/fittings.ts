@@ -1,8 +1,10 @@
+import { listRoundAlterations } from "./alterations";
 import { getNextRound } from "./fittingChain";
+import { listEarlierIssues } from "./issueHistory";
 import type { ActionContext, ProjectRecords } from "./journal";
 import { patchProject } from "./projects";
-import { findById, patchById, upsertById } from "./recordList";
-import type { FittingDetails } from "./schemas/fitting";
+import { filterByFitting, findById, patchById, upsertById } from "./recordList";
+import type { Fitting, FittingDetails } from "./schemas/fitting";
 
 /** Updates the fitting, or creates it as the project's next round. */
 export function saveFitting(
@@ -18,7 +20,12 @@ export function saveFitting(
     rating: null,
     createdAt: now,
   };
-  return { ...records, fittings: upsertById(records.fittings, { ...fitting, ...details }) };
+  // The fabric can be removed from the project while the fitting editor is open.
+  const fabricId = findById(records.project.fabrics, details.fabricId)?.id ?? null;
+  return {
+    ...records,
+    fittings: upsertById(records.fittings, { ...fitting, ...details, fabricId }),
+  };
 }
 
 export function rateFitting(
@@ -35,4 +42,26 @@ export function setWearableFitting(
   fittingId: string | null
 ): ProjectRecords {
   return patchProject(records, { wearableFittingId: fittingId });
+}
+
+/** Returns the next-fitting guidance of the fitting's latest completed review. */
+export function listNextSteps(records: ProjectRecords, fittingId: string): string[] {
+  const reviews = filterByFitting(records.reviews, fittingId).filter(
+    (review) => review.kind === "review" && review.status === "done"
+  );
+  return reviews.at(-1)?.nextSteps ?? [];
+}
+
+/** Whether the fitting has no text, no record of its own and no earlier issue to check. */
+export function isFittingEmpty(records: ProjectRecords, fitting: Fitting): boolean {
+  const { photos, issues, alterations, reviews } = records;
+  return [
+    fitting.patternChanges.trim(),
+    fitting.notes.trim(),
+    filterByFitting(photos, fitting.id),
+    filterByFitting(issues, fitting.id),
+    filterByFitting(reviews, fitting.id),
+    listRoundAlterations(alterations, fitting.id),
+    listEarlierIssues(records, fitting),
+  ].every((content) => content.length === 0);
 }
