@@ -1,1 +1,26 @@
-export const alterations = {} as const;
+export const alterations = {
+  newTitle: "New change",
+  editTitle: "Edit change",
+  description: "Change you made",
+  descriptionPlaceholder: "What did you alter?",
+  descriptionRequired: "Say what you changed.",
+  direction: "Direction",
+  amount: "Amount",
+  fraction: "Fraction of an inch",
+  amountBasis: "The amount is",
+  bodySide: "One side only?",
+  undone: "Undone",
+  undoneHint: "Off the pattern, kept in the history",
+  inRound: "In round {{round}}",
+  numbered: "Change {{number}}",
+  editNumbered: "Edit change {{number}}",
+  deleteNumbered: "Delete change {{number}}",
+  saved: "Change saved",
+  deletion: {
+    action: "Delete change",
+    title: "Delete this change?",
+    message:
+      "It is removed from every round that was sewn with it. If you tried it and took it back out, mark it as undone instead.",
+    done: "Change deleted",
+  },
+} as const;

@@ -23,6 +23,7 @@ export function AlterationRow({ alteration, fittings, onPress }: AlterationRowPr
   return (
     <ListRow
       title={alteration.description}
+      titleColor={revertedAt ? "textTertiary" : "text"}
       subtitle={joinDetails([
         formatPlacement(alteration),
         revertedAt && t("vocabulary.undoneAtRound", { round: revertedAt.round }),

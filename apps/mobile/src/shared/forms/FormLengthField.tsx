@@ -8,12 +8,11 @@ import {
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Chip, ChipGroup, Column, SegmentedControl, TextField } from "@/design-system";
+import { Column, SegmentedControl, TextField } from "@/design-system";
 import { LENGTH_UNITS, type LengthUnit } from "@/domain/length";
 
-import type { LengthInput } from "./lengthInput";
-
-const FRACTION_GLYPHS = ["⅛", "¼", "⅜", "½", "⅝", "¾", "⅞"];
+import { FractionKeys } from "./FractionKeys";
+import { getInputUnit, setInputUnit, type LengthInput } from "./lengthInput";
 
 interface FormLengthFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -35,6 +34,7 @@ export function FormLengthField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
   const input: LengthInput = value;
+  const inputUnit = getInputUnit(input);
   const unitOptions = units.map((unit) => ({ value: unit, label: t(`vocabulary.unit.${unit}`) }));
   return (
     <Column gap="xs">
@@ -54,23 +54,13 @@ export function FormLengthField<Values extends FieldValues, Output>({
             <SegmentedControl
               label={t("common.unit")}
               options={unitOptions}
-              value={input.unit}
-              onChange={(unit) => onChange({ ...input, unit })}
+              value={inputUnit}
+              onChange={(unit) => onChange(setInputUnit(input, unit))}
             />
           </View>
         }
       />
-      {input.unit === "in" && (
-        <ChipGroup>
-          {FRACTION_GLYPHS.map((glyph) => (
-            <Chip
-              key={glyph}
-              label={glyph}
-              onPress={() => onChange({ ...input, text: input.text.replace(/[¼-¾⅛-⅞]?$/, glyph) })}
-            />
-          ))}
-        </ChipGroup>
-      )}
+      {inputUnit === "in" && <FractionKeys input={input} onChange={onChange} />}
     </Column>
   );
 }

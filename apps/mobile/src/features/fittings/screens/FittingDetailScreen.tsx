@@ -1,38 +1,33 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ListCard, Screen, StarRatingInput, type SheetAction } from "@/design-system";
-import { rateFitting } from "@/domain/fittings";
-import { filterByFitting, findById } from "@/domain/recordList";
+import { Button, EmptyState, IconButton, Screen } from "@/design-system";
+import { isFittingEmpty } from "@/domain/fittings";
+import { findById } from "@/domain/recordList";
 import type { ScreenProps } from "@/navigation/types";
+import { CloseScreen } from "@/shared/components/CloseScreen";
 import { NoteCard } from "@/shared/components/NoteCard";
-import { ScreenHeader } from "@/shared/components/ScreenHeader";
-import { useProjectUpdate } from "@/shared/hooks/useProjectUpdate";
 import { PhotoCarousel } from "@/shared/photos/PhotoCarousel";
 import { useProjectRecords } from "@/stores/AppStores";
 
+import { AlterationsSection } from "../components/AlterationsSection";
+import { FittingHeader } from "../components/FittingHeader";
+import { GuidanceCard } from "../components/GuidanceCard";
 import { IssuesSection } from "../components/IssuesSection";
+import { RatingCard } from "../components/RatingCard";
 import { ReviewsSection } from "../components/ReviewsSection";
 
 export function FittingDetailScreen({
   navigation,
   route,
-}: ScreenProps<"FittingDetail">): ReactElement | null {
+}: ScreenProps<"FittingDetail">): ReactElement {
   const { t } = useTranslation();
   const { projectId, fittingId } = route.params;
   const records = useProjectRecords(projectId);
-  const updateProject = useProjectUpdate(projectId);
   const fitting = records && findById(records.fittings, fittingId);
-  if (!fitting) return null;
+  if (!fitting) return <CloseScreen />;
 
-  const title = t("vocabulary.round", { round: fitting.round });
-  const menuActions: SheetAction[] = [
-    {
-      label: t("fittings.detail.editFitting"),
-      icon: "create-outline",
-      onPress: () => navigation.navigate("FittingEditor", { projectId, fittingId }),
-    },
-  ];
+  const previousFitting = findById(records.fittings, fitting.previousFittingId);
   return (
     <Screen
       actions={
@@ -51,18 +46,35 @@ export function FittingDetailScreen({
               navigation.navigate("FittingEditor", { projectId, previousFittingId: fittingId })
             }
           />
+          <IconButton
+            variant="secondary"
+            icon="share-outline"
+            label={t("fittings.detail.makeCard")}
+            onPress={() => navigation.navigate("CardBuilder", { projectId, fittingId })}
+          />
         </>
       }
     >
-      <ScreenHeader title={title} menu={{ title, actions: menuActions }} />
+      <FittingHeader records={records} fitting={fitting} />
+      {isFittingEmpty(records, fitting) && (
+        <EmptyState
+          icon="camera-outline"
+          title={t("fittings.detail.empty.title")}
+          message={t("fittings.detail.empty.message")}
+        >
+          <Button
+            variant="secondary"
+            size="small"
+            label={t("fittings.detail.empty.action")}
+            onPress={() => navigation.navigate("FittingEditor", { projectId, fittingId })}
+          />
+        </EmptyState>
+      )}
       <PhotoCarousel records={records} fittingId={fittingId} />
-      <ListCard>
-        <StarRatingInput
-          rating={fitting.rating}
-          onChange={(rating) => updateProject((current) => rateFitting(current, fittingId, rating))}
-        />
-      </ListCard>
-      <IssuesSection issues={filterByFitting(records.issues, fittingId)} />
+      <RatingCard records={records} fitting={fitting} />
+      <IssuesSection records={records} fitting={fitting} />
+      {previousFitting && <GuidanceCard records={records} previousFitting={previousFitting} />}
+      <AlterationsSection records={records} fitting={fitting} />
       <NoteCard label={t("fittings.patternChanges")} text={fitting.patternChanges} />
       <NoteCard label={t("fittings.notes")} text={fitting.notes} />
       <ReviewsSection records={records} fittingId={fittingId} />

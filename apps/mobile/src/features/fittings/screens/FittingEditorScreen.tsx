@@ -1,19 +1,26 @@
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Banner, useToast } from "@/design-system";
 import { getNextRound } from "@/domain/fittingChain";
+import { listChainIssues } from "@/domain/issueHistory";
+import { isIssueUnresolved } from "@/domain/issues";
 import type { ProjectRecords } from "@/domain/journal";
 import { findById } from "@/domain/recordList";
 import type { FittingDetails } from "@/domain/schemas/fitting";
 import type { ScreenProps } from "@/navigation/types";
 import { useServices } from "@/services/DeviceServices";
+import { FormDictationField } from "@/shared/dictation/FormDictationField";
 import { EditorScreen } from "@/shared/forms/EditorScreen";
 import { FormTextField } from "@/shared/forms/FormTextField";
 import { PhotoStrip } from "@/shared/photos/PhotoStrip";
 import { useFittingDraftStore, useProjectRecords, useStores } from "@/stores/AppStores";
 import { commitDraft, discardDraft } from "@/stores/fittingDraftActions";
 
+import { FabricField } from "../components/FabricField";
+import { GuidanceCard } from "../components/GuidanceCard";
+import { PreviousChanges } from "../components/PreviousChanges";
 import { RoundFields } from "../components/RoundFields";
 import { useFittingForm } from "../hooks/useFittingForm";
 
@@ -39,6 +46,11 @@ function FittingEditor({
   );
   const savedFitting = findById(records.fittings, fittingId);
   const round = savedFitting?.round ?? getNextRound(records.fittings);
+  const previousFittingId = useWatch({ control, name: "previousFittingId" });
+  const previousFitting = findById(records.fittings, previousFittingId);
+  const openIssueCount = previousFitting
+    ? listChainIssues(records, previousFitting.id).filter(isIssueUnresolved).length
+    : 0;
 
   async function saveDetails(details: FittingDetails): Promise<void> {
     await commitDraft(stores, { projectId, fittingId, details });
@@ -60,6 +72,8 @@ function FittingEditor({
         earlierFittings={records.fittings.filter((fitting) => fitting.round < round)}
       />
       <PhotoStrip records={records} fittingId={fittingId} />
+      <FabricField control={control} project={records.project} />
+      <PreviousChanges records={records} previousFitting={previousFitting} />
       <FormTextField
         control={control}
         name="patternChanges"
@@ -67,13 +81,19 @@ function FittingEditor({
         placeholder={t("fittings.editor.patternChangesPlaceholder")}
         multiline
       />
-      <FormTextField
+      {previousFitting && <GuidanceCard records={records} previousFitting={previousFitting} />}
+      <FormDictationField
         control={control}
         name="notes"
         label={t("fittings.notes")}
         placeholder={t("fittings.editor.notesPlaceholder")}
-        multiline
       />
+      {openIssueCount > 0 && (
+        <Banner
+          icon="return-down-forward"
+          message={t("fittings.editor.openIssues", { count: openIssueCount })}
+        />
+      )}
     </EditorScreen>
   );
 }
