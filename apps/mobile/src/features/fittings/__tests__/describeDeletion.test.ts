@@ -1,0 +1,59 @@
+import type { ProjectRecords } from "@/domain/journal";
+import { createI18n } from "@/i18n/createI18n";
+import {
+  buildAlteration,
+  buildFitting,
+  buildFittingChain,
+  buildIssue,
+  buildPhoto,
+  buildProject,
+  buildRecords,
+  buildReview,
+} from "@test/builders";
+
+import { describeDeletion } from "../describeDeletion";
+
+function listParagraphs(round: number, fields: Partial<ProjectRecords>): string[] {
+  const records = buildRecords({ fittings: buildFittingChain(2), ...fields });
+  return describeDeletion(createI18n("en").t, records, records.fittings[round - 1]).split("\n\n");
+}
+
+it("says what goes and what moves when another round follows", () => {
+  const paragraphs = listParagraphs(1, {
+    photos: [buildPhoto(), buildPhoto({ id: "photo-2" })],
+    reviews: [buildReview()],
+    issues: [buildIssue()],
+    alterations: [buildAlteration()],
+  });
+  expect(paragraphs).toEqual([
+    "The round and its notes are deleted for good, along with 2 photos, 1 review.",
+    "1 change stays and moves to before round 1.",
+    "1 issue stays and moves to round 2.",
+  ]);
+});
+
+it("says what is rolled back when no round follows", () => {
+  const paragraphs = listParagraphs(2, {
+    project: buildProject({ wearableFittingId: "fitting-2" }),
+    issues: [buildIssue({ status: "fixed" })],
+    alterations: [
+      buildAlteration({ revertedAtFittingId: "fitting-2" }),
+      buildAlteration({ id: "alteration-2", fittingId: "fitting-2", issueId: "issue-1" }),
+    ],
+  });
+  expect(paragraphs).toEqual([
+    "The round and its notes are deleted for good, along with 1 change.",
+    "1 change that you undid in this round counts again.",
+    "1 earlier issue is open again.",
+    "The project will have no wearable round.",
+  ]);
+});
+
+it("warns when the moved changes would reach a round of another branch", () => {
+  const branch = buildFitting({ id: "fitting-4", round: 4, previousFittingId: "fitting-1" });
+  const paragraphs = listParagraphs(2, {
+    fittings: [...buildFittingChain(3), branch],
+    alterations: [buildAlteration({ fittingId: "fitting-2" })],
+  });
+  expect(paragraphs.at(-1)).toMatch(/^Careful: round 4 does not follow this one/);
+});
