@@ -18,9 +18,9 @@ export function describeDeletion(t: TFunction, records: ProjectRecords, fitting:
   } = summarizeFittingDeletion(records, fitting.id);
   const previousRound = findById(records.fittings, fitting.previousFittingId)?.round;
   const nextRound = findNextFitting(records.fittings, fitting.id)?.round;
-  const separator = t("fittings.deletion.listSeparator");
+  const separator = t("projects.listSeparator");
   const items = deletedCounts
-    .map(({ entityType, count }) => t(`fittings.deletion.count.${entityType}`, { count }))
+    .map(({ entityType, count }) => t(`projects.deletion.${entityType}`, { count }))
     .join(separator);
   const paragraphs = [
     items === ""

@@ -26,7 +26,7 @@ it("says what goes and what moves when another round follows", () => {
     alterations: [buildAlteration()],
   });
   expect(paragraphs).toEqual([
-    "The round and its notes are deleted for good, along with 2 photos, 1 review.",
+    "The round and its notes are deleted for good, along with 2 photos, 1 AI review.",
     "1 change stays and moves to before round 1.",
     "1 issue stays and moves to round 2.",
   ]);
