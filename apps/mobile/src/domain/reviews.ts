@@ -1,7 +1,7 @@
 import { createIssue } from "./issues";
 import type { ActionContext, Journal, ProjectRecords } from "./journal";
 import { putProject } from "./projects";
-import { findById, patchById } from "./recordList";
+import { findById, patchById, removeById } from "./recordList";
 import type { Review, ReviewContent, ReviewErrorCode, SuggestedIssue } from "./schemas/review";
 
 export type ReviewRequestFields = Pick<
@@ -81,6 +81,27 @@ function settlePendingReview(
   return { ...records, reviews: patchById(records.reviews, reviewId, outcome) };
 }
 
+/** Deletes the review. The issues accepted from it stay on the fitting. */
+export function deleteReview(records: ProjectRecords, reviewId: string): ProjectRecords {
+  return {
+    ...records,
+    reviews: removeById(records.reviews, reviewId),
+    issues: records.issues.map((issue) =>
+      issue.reviewId === reviewId ? { ...issue, reviewId: null } : issue
+    ),
+  };
+}
+
+/** Deletes a pending or failed review. A result that arrived first has used quota, so it stays. */
+export function discardUnfinishedReview(records: ProjectRecords, reviewId: string): ProjectRecords {
+  const isDone = findById(records.reviews, reviewId)?.status === "done";
+  return isDone ? records : deleteReview(records, reviewId);
+}
+
+export function countSuggestions(review: Review, decision: SuggestedIssue["decision"]): number {
+  return review.suggestedIssues.filter((suggestion) => suggestion.decision === decision).length;
+}
+
 export function findSuggestion(
   records: ProjectRecords,
   { reviewId, suggestionIndex }: SuggestionReference
@@ -88,13 +109,14 @@ export function findSuggestion(
   return findById(records.reviews, reviewId)?.suggestedIssues[suggestionIndex];
 }
 
+/** An accepted suggestion stays accepted, because reopening it would allow a second issue. */
 export function setSuggestionDecision(
   records: ProjectRecords,
   { reviewId, suggestionIndex }: SuggestionReference,
   decision: SuggestedIssue["decision"]
 ): ProjectRecords {
   const review = findById(records.reviews, reviewId);
-  if (!review) return records;
+  if (!review || review.suggestedIssues[suggestionIndex]?.decision === "accepted") return records;
   const suggestedIssues = review.suggestedIssues.map((suggestion, index) =>
     index === suggestionIndex ? { ...suggestion, decision } : suggestion
   );

@@ -32,8 +32,15 @@ export function createJsonResponse(body: unknown, status = 200): Response {
   return new Response(JSON.stringify(body), { status });
 }
 
-/** Answers the three API routes from memory and counts each review against `quota`. */
-export function createFakeApiTransport(): ApiTransport & { quota: Quota } {
+interface FakeApiTransport extends ApiTransport {
+  quota: Quota;
+  handleQuota: (request: Request) => Promise<Response>;
+  /** Handles POST /review and POST /compare. */
+  handleReview: (request: Request) => Promise<Response>;
+}
+
+/** Answers the API routes from memory and counts each review. A test spies on one handler to change it. */
+export function createFakeApiTransport(): FakeApiTransport {
   const quota = {
     date: "2027-01-08",
     used: 0,
@@ -41,11 +48,15 @@ export function createFakeApiTransport(): ApiTransport & { quota: Quota } {
     resetsAt: "2027-01-09T00:00:00Z",
     providerName: "Sample AI",
   };
-  return {
+  const transport: FakeApiTransport = {
     quota,
     baseUrl: "https://api.invalid",
-    async fetch(request) {
-      if (request.url.endsWith("/quota")) return createJsonResponse(quota);
+    fetch: (request) =>
+      request.url.endsWith("/quota")
+        ? transport.handleQuota(request)
+        : transport.handleReview(request),
+    handleQuota: async () => createJsonResponse(quota),
+    async handleReview(request) {
       if (quota.used >= quota.limit)
         return createJsonResponse({ code: "quota_exhausted", message: "" }, 429);
       quota.used += 1;
@@ -55,4 +66,27 @@ export function createFakeApiTransport(): ApiTransport & { quota: Quota } {
       return createJsonResponse({ ...REVIEW_CONTENT, summary, quota });
     },
   };
+  return transport;
+}
+
+interface DeferredReview {
+  /** Resolves when the transport receives the request. */
+  request: Promise<Request>;
+  sendReply: () => void;
+}
+
+/** Delays the reply to the next review until sendReply is called. It ignores the abort signal. */
+export function deferNextReview(transport: FakeApiTransport): DeferredReview {
+  const { handleReview } = transport;
+  let sendReply = (): void => {};
+  const replyAllowed = new Promise<void>((resolve) => (sendReply = resolve));
+  const request = new Promise<Request>((resolve) => {
+    transport.handleReview = async (receivedRequest) => {
+      transport.handleReview = handleReview;
+      resolve(receivedRequest);
+      await replyAllowed;
+      return handleReview(receivedRequest);
+    };
+  });
+  return { request, sendReply };
 }

@@ -35,6 +35,8 @@ const reviewErrorCodeSchema = z.enum([
   "requestRejected",
   "unreadableReply",
   "interrupted",
+  "photoUnavailable",
+  "saveFailed",
 ]);
 export type ReviewErrorCode = z.infer<typeof reviewErrorCodeSchema>;
 

@@ -13,21 +13,27 @@ export class ApiError extends Error {
   }
 }
 
-const REVIEW_ERROR_CODES: Partial<Record<ServerErrorCode, ReviewErrorCode>> = {
+const ERROR_CODES_BY_SERVER_CODE: Partial<Record<ServerErrorCode, ReviewErrorCode>> = {
   unreadable_reply: "unreadableReply",
-  provider_timeout: "timeout",
-  request_timeout: "timeout",
   not_found: "serverError",
 };
 
-/** Falls back to the status, because a proxy in front of the server answers without a code. */
+const ERROR_CODES_BY_STATUS: Partial<Record<number, ReviewErrorCode>> = {
+  408: "timeout",
+  413: "requestRejected",
+  429: "quotaExhausted",
+  503: "serverBusy",
+  504: "timeout",
+};
+
+/** serverCode is undefined when a proxy or a captive portal answers in place of the server. */
 export function convertErrorResponse(
   status: number,
   serverCode: ServerErrorCode | undefined
 ): ApiError {
-  const code = serverCode && REVIEW_ERROR_CODES[serverCode];
+  const code =
+    (serverCode && ERROR_CODES_BY_SERVER_CODE[serverCode]) || ERROR_CODES_BY_STATUS[status];
   if (code) return new ApiError(code);
-  if (status === 429) return new ApiError("quotaExhausted");
-  if (status === 503) return new ApiError("serverBusy");
-  return new ApiError(status >= 500 ? "serverError" : "requestRejected");
+  if (status >= 500) return new ApiError("serverError");
+  return new ApiError(serverCode ? "requestRejected" : "unreachable");
 }

@@ -1,111 +1,88 @@
-import { useState, type ReactElement } from "react";
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { Badge, Banner, Button, CheckboxRow, Column, ListCard, Row, Text } from "@/design-system";
-import type { ProjectRecords } from "@/domain/journal";
-import { filterByFitting, toggleItem } from "@/domain/recordList";
-import { REVIEW_FIELD_NAMES, type ReviewFieldName } from "@/domain/reviewSelection";
-import type { Fitting } from "@/domain/schemas/fitting";
-import { joinDetails } from "@/i18n/formatters";
-import { useFormatters } from "@/i18n/LanguageProvider";
-import { useServices } from "@/services/DeviceServices";
-import { getRemainingCount, useQuota } from "@/shared/hooks/useQuota";
+import { Badge, EmptyState, Row, spacing, Text } from "@/design-system";
+import { filterByFitting } from "@/domain/recordList";
+import { listTargetFittings, type ReviewTarget } from "@/domain/reviewSelection";
+import type { Review } from "@/domain/schemas/review";
 
+import { FieldChecklist } from "./FieldChecklist";
 import { PhotoChecklist } from "./PhotoChecklist";
+import { SendBar } from "./SendBar";
+import { useQuotaStatus } from "../hooks/useQuotaStatus";
+import { useReviewDraft } from "../hooks/useReviewDraft";
 import { useReviewSubmission } from "../hooks/useReviewSubmission";
 
 interface ReviewRequestFormProps {
-  records: ProjectRecords;
-  fitting: Fitting;
-  onSent: (reviewId: string) => void;
+  target: ReviewTarget;
+  /** The failed review that this request repeats. */
+  retryReview: Review | undefined;
+  onHideFace: (photoId: string) => void;
+  onSubmitted: (reviewId: string) => void;
 }
 
 export function ReviewRequestForm({
-  records,
-  fitting,
-  onSent,
+  target,
+  retryReview,
+  onHideFace,
+  onSubmitted,
 }: ReviewRequestFormProps): ReactElement {
   const { t } = useTranslation();
-  const { formatGarmentType } = useFormatters();
-  const { connectivity } = useServices();
-  const { data: quota } = useQuota();
-  const submitReview = useReviewSubmission(records.project, fitting);
-  const photos = filterByFitting(records.photos, fitting.id);
-  const fieldTexts: Record<ReviewFieldName, string> = {
-    garment: joinDetails([formatGarmentType(records.project.garmentType), records.project.sizeCut]),
-    patternChanges: fitting.patternChanges.trim(),
-    notes: fitting.notes.trim(),
-  };
-  const availableNames = REVIEW_FIELD_NAMES.filter((name) => fieldTexts[name] !== "");
-  const [fieldNames, setFieldNames] = useState<ReviewFieldName[]>(
-    availableNames.filter((name) => name !== "notes")
+  const quotaStatus = useQuotaStatus();
+  const { selection, draft, missingPhotoIds, toggleField, togglePhoto } = useReviewDraft(
+    target,
+    retryReview
   );
-  const [photoIds, setPhotoIds] = useState<string[]>([]);
-  const [status, setStatus] = useState<"idle" | "sending" | "offline">("idle");
-  const isEmpty = fieldNames.length + photoIds.length === 0;
-
-  async function sendSelection(): Promise<void> {
-    setStatus("sending");
-    if (await connectivity.isOffline()) return setStatus("offline");
-    const reviewId = await submitReview({
-      fieldNames,
-      photos: photos.filter((photo) => photoIds.includes(photo.id)),
-    });
-    if (reviewId) onSent(reviewId);
-    else setStatus("idle");
-  }
+  const submission = useReviewSubmission({ target, retryReviewId: retryReview?.id, onSubmitted });
+  const photoGroups = listTargetFittings(target).map(({ id, round }) => ({
+    round,
+    photos: filterByFitting(target.records.photos, id),
+  }));
+  const hasOptions =
+    draft.fieldOptions.length > 0 || photoGroups.some(({ photos }) => photos.length > 0);
 
   return (
-    <Column gap="md">
-      <Row wrap gap="sm" justify="space-between">
-        <Text variant="title" role="heading">
-          {t("reviews.request.title")}
-        </Text>
-        {quota && (
-          <Badge
-            tone="primary"
-            label={t("reviews.request.remainingCount", { count: getRemainingCount(quota) })}
+    <>
+      <BottomSheetScrollView contentContainerStyle={styles.content}>
+        <Row wrap gap="sm" justify="space-between" style={styles.header}>
+          <Text variant="title" role="heading">
+            {t(`reviews.request.title.${draft.request.kind}`)}
+          </Text>
+          <Badge {...quotaStatus.badge} />
+        </Row>
+        {photoGroups.map(({ round, photos }) => (
+          <PhotoChecklist
+            key={round}
+            photos={photos}
+            roundLabel={target.compareFitting && t("vocabulary.round", { round })}
+            selection={selection}
+            missingPhotoIds={missingPhotoIds}
+            onToggle={togglePhoto}
+            onHideFace={onHideFace}
+          />
+        ))}
+        <FieldChecklist options={draft.fieldOptions} onToggle={toggleField} />
+        {!hasOptions && (
+          <EmptyState
+            icon="camera-outline"
+            title={t("reviews.request.empty.title")}
+            message={t("reviews.request.empty.message")}
           />
         )}
-      </Row>
-      <PhotoChecklist photos={photos} selectedIds={photoIds} onChange={setPhotoIds} />
-      {availableNames.length > 0 && (
-        <Column gap="sm">
-          <Text variant="overline" color="textTertiary">
-            {t("reviews.request.details")}
-          </Text>
-          <ListCard>
-            {availableNames.map((name) => (
-              <CheckboxRow
-                key={name}
-                title={t(`reviews.field.${name}`)}
-                subtitle={fieldTexts[name]}
-                subtitleLineCount={2}
-                value={fieldNames.includes(name)}
-                onChange={() => setFieldNames(toggleItem(fieldNames, name))}
-              />
-            ))}
-          </ListCard>
-        </Column>
-      )}
-      <Banner
-        icon="cloud-upload-outline"
-        message={
-          quota
-            ? t("reviews.request.notice", { providerName: quota.providerName })
-            : t("reviews.request.noticeWithoutProvider")
-        }
+      </BottomSheetScrollView>
+      <SendBar
+        draft={draft}
+        quotaStatus={quotaStatus}
+        submissionStatus={submission.status}
+        onSend={() => submission.submitDraft(draft)}
       />
-      {isEmpty && <Banner tone="warning" message={t("reviews.request.nothingSelected")} />}
-      {status === "offline" && (
-        <Banner tone="error" icon="cloud-offline-outline" message={t("reviews.request.offline")} />
-      )}
-      <Button
-        label={t("reviews.request.send")}
-        isDisabled={isEmpty}
-        isLoading={status === "sending"}
-        onPress={sendSelection}
-      />
-    </Column>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  header: { paddingBottom: spacing.md },
+});

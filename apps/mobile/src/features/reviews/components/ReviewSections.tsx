@@ -1,80 +1,78 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { ListCard, NumberPin, Row, Section, spacing, Text } from "@/design-system";
+import { Banner, Chip, ChipGroup, Column, Screen, spacing, StitchLine } from "@/design-system";
+import type { ProjectRecords } from "@/domain/journal";
 import type { Review } from "@/domain/schemas/review";
 
-import { SuggestionCard } from "./SuggestionCard";
+import { SentSummary } from "./SentSummary";
+import { SuggestionsSection } from "./SuggestionsSection";
+import { TextSection } from "./TextSection";
+import { useSectionScroll } from "../hooks/useSectionScroll";
 
-export function ReviewSections({
-  projectId,
-  review,
-}: {
-  projectId: string;
+const REVIEW_SECTION_NAMES = ["evidence", "issues", "plans", "fabricNotes", "nextSteps"] as const;
+const COMPARE_SECTION_NAMES = ["summary", ...REVIEW_SECTION_NAMES] as const;
+type SectionName = (typeof COMPARE_SECTION_NAMES)[number];
+
+interface ReviewSectionsProps {
+  records: ProjectRecords;
   review: Review;
-}): ReactElement {
-  const { t } = useTranslation();
-  const suggestions = review.suggestedIssues;
-  const acceptedCount = suggestions.filter(
-    (suggestion) => suggestion.decision === "accepted"
-  ).length;
-  return (
-    <>
-      <TextSection title={t("reviews.result.evidence")} paragraphs={review.evidence} />
-      <Section
-        title={t("reviews.result.issues")}
-        detail={t("reviews.result.acceptedCount", {
-          count: acceptedCount,
-          total: suggestions.length,
-        })}
-      >
-        {suggestions.map((suggestion, suggestionIndex) => (
-          <SuggestionCard
-            key={suggestionIndex}
-            projectId={projectId}
-            reference={{ reviewId: review.id, suggestionIndex }}
-            suggestion={suggestion}
-          />
-        ))}
-      </Section>
-      <TextSection title={t("reviews.result.plans")} paragraphs={review.plans} isNumbered />
-      <TextSection title={t("reviews.result.fabricNotes")} paragraphs={review.fabricNotes} />
-      <TextSection title={t("reviews.result.nextSteps")} paragraphs={review.nextSteps} />
-    </>
-  );
 }
 
-interface TextSectionProps {
-  title: string;
-  paragraphs: readonly string[];
-  isNumbered?: boolean;
-}
-
-function TextSection({ title, paragraphs, isNumbered }: TextSectionProps): ReactElement {
+/** A finished review. The banner and the section chips stay above the scrolling sections. */
+export function ReviewSections({ records, review }: ReviewSectionsProps): ReactElement {
   const { t } = useTranslation();
+  const { scrollRef, activeIndex, setSectionHeight, scrollToSection, handleScroll } =
+    useSectionScroll();
+  const sectionNames = review.kind === "compare" ? COMPARE_SECTION_NAMES : REVIEW_SECTION_NAMES;
+
+  function renderSection(name: SectionName): ReactElement {
+    if (name === "issues") {
+      return <SuggestionsSection projectId={records.project.id} review={review} />;
+    }
+    const title = t(`reviews.section.${name}.title`);
+    if (name === "summary") {
+      return <TextSection title={title} paragraphs={review.summary ? [review.summary] : []} />;
+    }
+    return <TextSection title={title} paragraphs={review[name]} isNumbered={name === "plans"} />;
+  }
+
   return (
-    <Section title={title}>
-      {paragraphs.length === 0 ? (
-        <Text variant="secondary" color="textTertiary">
-          {t("reviews.result.emptySection")}
-        </Text>
-      ) : (
-        <ListCard>
-          {paragraphs.map((paragraph, index) => (
-            <Row key={index} gap="md" align="flex-start" style={styles.paragraph}>
-              {isNumbered && <NumberPin number={index + 1} />}
-              <Text variant="secondary" color="textSecondary" selectable>
-                {paragraph}
-              </Text>
-            </Row>
+    <Column fill>
+      <Column gap="sm" style={styles.header}>
+        <Banner tone="warning" icon="bulb-outline" message={t("reviews.result.banner")} />
+        <ChipGroup layout="scroll">
+          {sectionNames.map((name, index) => (
+            <Chip
+              key={name}
+              label={t(`reviews.section.${name}.chip`)}
+              isSelected={index === activeIndex}
+              onPress={() => scrollToSection(index)}
+            />
           ))}
-        </ListCard>
-      )}
-    </Section>
+        </ChipGroup>
+      </Column>
+      <Screen scrollRef={scrollRef} onScroll={handleScroll} scrollEventThrottle={16}>
+        <View>
+          {sectionNames.map((name, index) => (
+            <View
+              key={name}
+              onLayout={({ nativeEvent }) => setSectionHeight(index, nativeEvent.layout.height)}
+              style={styles.section}
+            >
+              {renderSection(name)}
+            </View>
+          ))}
+        </View>
+        <StitchLine />
+        <SentSummary records={records} review={review} />
+      </Screen>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  paragraph: { paddingVertical: spacing.md },
+  header: { paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
+  section: { paddingBottom: spacing.md },
 });

@@ -1,87 +1,120 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { Badge, Button, Card, Column, Row, Text } from "@/design-system";
+import { Badge, Button, Card, Column, ListRow, Row, spacing, Text } from "@/design-system";
 import {
   acceptSuggestion,
   setSuggestionDecision,
   type SuggestionReference,
 } from "@/domain/reviews";
 import type { SuggestedIssue } from "@/domain/schemas/review";
+import { joinDetails } from "@/i18n/formatters";
 import { useFormatters } from "@/i18n/LanguageProvider";
+import type { AppNavigation } from "@/navigation/types";
 import { useProjectUpdate } from "@/shared/hooks/useProjectUpdate";
 
 interface SuggestionCardProps {
   projectId: string;
+  fittingId: string;
   reference: SuggestionReference;
   suggestion: SuggestedIssue;
 }
 
 export function SuggestionCard({
   projectId,
+  fittingId,
   reference,
-  suggestion,
+  suggestion: { title, area, description, confidence, decision },
 }: SuggestionCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatBodyArea } = useFormatters();
+  const navigation = useNavigation<AppNavigation>();
   const updateProject = useProjectUpdate(projectId);
-  const { title, area, description, confidence, decision } = suggestion;
+  const confidenceLabel = t(`reviews.confidence.${confidence}`);
+
+  /** Names the suggestion in each accessible label, since every card has the same buttons. */
+  function getButtonProps(label: string): { label: string; "aria-label": string; size: "small" } {
+    return { label, "aria-label": `${label}: ${title}`, size: "small" };
+  }
 
   function changeDecision(nextDecision: SuggestedIssue["decision"]): void {
     void updateProject((records) => setSuggestionDecision(records, reference, nextDecision));
   }
 
+  if (decision === "accepted") {
+    return (
+      <Card style={styles.card}>
+        <ListRow
+          title={title}
+          subtitle={joinDetails([formatBodyArea(area), confidenceLabel])}
+          trailing={<Badge tone="success" icon="checkmark" label={t("reviews.result.accepted")} />}
+        />
+      </Card>
+    );
+  }
+  if (decision === "dismissed") {
+    return (
+      <Card style={styles.card}>
+        <ListRow
+          title={title}
+          titleColor="textTertiary"
+          subtitle={joinDetails([formatBodyArea(area), t("reviews.result.dismissed")])}
+          trailing={
+            <Button
+              {...getButtonProps(t("common.undo"))}
+              variant="text"
+              onPress={() => changeDecision("open")}
+            />
+          }
+        />
+      </Card>
+    );
+  }
   return (
-    <Card>
-      <Row gap="sm">
-        <Column fill>
-          <Text variant="bodyStrong" color={decision === "dismissed" ? "textTertiary" : "text"}>
-            {title}
-          </Text>
-          <Text variant="caption" color="textTertiary">
-            {formatBodyArea(area)}
-          </Text>
-        </Column>
-        {decision === "open" && (
-          <Badge tone="primary" label={t(`reviews.confidence.${confidence}`)} />
-        )}
-        {decision === "accepted" && (
-          <Badge tone="success" icon="checkmark" label={t("reviews.result.accepted")} />
-        )}
-        {decision === "dismissed" && (
-          <Button
-            variant="text"
-            size="small"
-            label={t("common.undo")}
-            onPress={() => changeDecision("open")}
-          />
-        )}
-      </Row>
-      {decision === "open" && (
-        <>
-          <Text variant="secondary" color="textSecondary">
+    <Card style={styles.card}>
+      <ListRow
+        title={title}
+        subtitle={formatBodyArea(area)}
+        trailing={<Badge tone="primary" label={confidenceLabel} />}
+      />
+      <Column gap="md" style={styles.body}>
+        {description !== "" && (
+          <Text variant="secondary" color="textSecondary" selectable>
             {description}
           </Text>
-          <Row wrap gap="sm">
-            <Button
-              grow
-              size="small"
-              label={t("reviews.result.accept")}
-              aria-label={`${t("reviews.result.accept")}: ${title}`}
-              onPress={() =>
-                updateProject((records, context) => acceptSuggestion(records, reference, context))
-              }
-            />
-            <Button
-              grow
-              size="small"
-              variant="neutral"
-              label={t("reviews.result.dismiss")}
-              onPress={() => changeDecision("dismissed")}
-            />
-          </Row>
-        </>
-      )}
+        )}
+        <Row wrap gap="sm">
+          <Button
+            {...getButtonProps(t("reviews.result.accept"))}
+            onPress={() =>
+              updateProject((records, context) => acceptSuggestion(records, reference, context))
+            }
+            style={styles.action}
+          />
+          <Button
+            {...getButtonProps(t("common.edit"))}
+            variant="secondary"
+            onPress={() =>
+              navigation.navigate("IssueEditor", { projectId, fittingId, suggestion: reference })
+            }
+            style={styles.action}
+          />
+          <Button
+            {...getButtonProps(t("reviews.result.dismiss"))}
+            variant="neutral"
+            onPress={() => changeDecision("dismissed")}
+            style={styles.action}
+          />
+        </Row>
+      </Column>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: spacing.xs },
+  body: { paddingBottom: spacing.md },
+  action: { flexGrow: 1, minWidth: "30%" },
+});

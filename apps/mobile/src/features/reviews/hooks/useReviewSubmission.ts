@@ -1,85 +1,87 @@
 import { useQueryClient } from "@tanstack/react-query";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { v4 as createUuid } from "uuid";
 
-import { addPendingReview, completeReview, failReview } from "@/domain/reviews";
-import { buildFittingFields, type ReviewFieldName } from "@/domain/reviewSelection";
-import type { Fitting } from "@/domain/schemas/fitting";
-import type { Photo } from "@/domain/schemas/photo";
-import type { Project } from "@/domain/schemas/project";
-import { useFormatters } from "@/i18n/LanguageProvider";
-import { ApiError } from "@/services/api/apiError";
+import { useToast } from "@/design-system";
+import { addPendingReview, discardUnfinishedReview } from "@/domain/reviews";
+import type { ReviewDraft, ReviewTarget } from "@/domain/reviewSelection";
 import { useServices } from "@/services/DeviceServices";
-import { prepareUploadPhoto } from "@/services/photos/prepareUploadPhoto";
 import { useProjectUpdate } from "@/shared/hooks/useProjectUpdate";
-import { QUOTA_QUERY_KEY, useApiClient } from "@/shared/hooks/useQuota";
-import { usePreferencesStore } from "@/stores/AppStores";
-import { attemptCleanup } from "@/stores/persistence/cleanup";
+import { useStores } from "@/stores/AppStores";
 
-export interface ReviewSelection {
-  fieldNames: ReviewFieldName[];
-  photos: Photo[];
+import { runReview } from "../runReview";
+
+export type SubmissionStatus = "idle" | "submitting" | "offline";
+
+interface SubmissionOptions {
+  target: ReviewTarget;
+  /** The failed review that the new one replaces. */
+  retryReviewId: string | undefined;
+  onSubmitted: (reviewId: string) => void;
 }
 
-/**
- * Returns a function that stores a pending review and resolves to its ID, or to null if it could
- * not be stored. The request continues after the screen closes, and its outcome settles the review.
- */
-export function useReviewSubmission(
-  project: Project,
-  fitting: Fitting
-): (selection: ReviewSelection) => Promise<string | null> {
-  const { fileSystem, photoFiles } = useServices();
-  const { language } = useFormatters();
-  const unit = usePreferencesStore((state) => state.preferences.preferredUnit);
-  const apiClient = useApiClient();
-  const queryClient = useQueryClient();
-  const updateProject = useProjectUpdate(project.id);
+interface ReviewSubmission {
+  status: SubmissionStatus;
+  /** Stores a pending review and starts its request, which continues after the screen closes. */
+  submitDraft: (draft: ReviewDraft) => Promise<void>;
+}
 
-  async function runRequest(
-    reviewId: string,
-    { fieldNames, photos }: ReviewSelection
-  ): Promise<void> {
-    const uploadDirectoryUri = `${fileSystem.cacheDirectoryUri}uploads/${reviewId}/`;
-    try {
-      const photoParts: Blob[] = [];
-      for (const [index, photo] of photos.entries()) {
-        const uri = `${uploadDirectoryUri}photo-${index + 1}.jpg`;
-        await fileSystem.writeFile(uri, await prepareUploadPhoto(photoFiles, photo));
-        photoParts.push(fileSystem.createFormPart(uri));
-      }
-      const { quota, ...content } = await apiClient.createReview({
-        request: {
-          kind: "review",
-          fields: buildFittingFields(project, fitting, fieldNames, photos),
-          language,
-          unit,
-        },
-        photos: photoParts,
-        comparePhotos: [],
-      });
-      queryClient.setQueryData(QUOTA_QUERY_KEY, quota);
-      await updateProject((records) => completeReview(records, reviewId, content));
-    } catch (error) {
-      const code = error instanceof ApiError ? error.code : "requestRejected";
-      await updateProject((records) => failReview(records, reviewId, code));
-    }
-    await attemptCleanup(() => fileSystem.deleteDirectory(uploadDirectoryUri));
+export function useReviewSubmission({
+  target,
+  retryReviewId,
+  onSubmitted,
+}: SubmissionOptions): ReviewSubmission {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const services = useServices();
+  const stores = useStores();
+  const queryClient = useQueryClient();
+  const projectId = target.records.project.id;
+  const updateProject = useProjectUpdate(projectId);
+  const [status, setStatus] = useState<SubmissionStatus>("idle");
+  // A second tap can arrive before the render that disables the button.
+  const isSubmittingRef = useRef(false);
+
+  function changeStatus(nextStatus: SubmissionStatus): void {
+    isSubmittingRef.current = nextStatus === "submitting";
+    setStatus(nextStatus);
   }
 
-  return async (selection) => {
+  function storePendingReview(reviewId: string, draft: ReviewDraft): Promise<boolean> {
     const fields = {
-      id: createUuid(),
-      fittingId: fitting.id,
-      kind: "review" as const,
-      compareFittingId: null,
-      sentFields: selection.fieldNames,
-      sentPhotoIds: selection.photos.map((photo) => photo.id),
+      id: reviewId,
+      kind: draft.request.kind,
+      fittingId: target.fitting.id,
+      compareFittingId: target.compareFitting?.id ?? null,
+      sentFields: draft.sentFields,
+      sentPhotoIds: draft.sentPhotoIds,
     };
-    const isStored = await updateProject((records, context) =>
-      addPendingReview(records, fields, context)
-    );
-    if (!isStored) return null;
-    void runRequest(fields.id, selection);
-    return fields.id;
-  };
+    return updateProject((records, context) => {
+      const nextRecords = addPendingReview(records, fields, context);
+      return retryReviewId ? discardUnfinishedReview(nextRecords, retryReviewId) : nextRecords;
+    });
+  }
+
+  async function runAndAnnounceReview(reviewId: string, draft: ReviewDraft): Promise<void> {
+    try {
+      const dependencies = { services, stores, queryClient };
+      const review = await runReview(dependencies, { projectId, reviewId, draft });
+      if (review?.status === "done") showToast({ message: t(`reviews.ready.${review.kind}`) });
+    } catch {
+      showToast({ message: t("reviews.errorAdvice.saveFailed"), isError: true });
+    }
+  }
+
+  async function submitDraft(draft: ReviewDraft): Promise<void> {
+    if (isSubmittingRef.current) return;
+    changeStatus("submitting");
+    if (await services.connectivity.isOffline()) return changeStatus("offline");
+    const reviewId = createUuid();
+    if (!(await storePendingReview(reviewId, draft))) return changeStatus("idle");
+    onSubmitted(reviewId);
+    await runAndAnnounceReview(reviewId, draft);
+  }
+
+  return { status, submitDraft };
 }

@@ -1,0 +1,93 @@
+import { createSampleDress } from "../../dev/samples/sampleDress";
+import { API_BASE_URL } from "../support/addresses";
+import type { AppDriver } from "../support/AppDriver";
+import { expect, test } from "../support/fixtures";
+
+// Midnight UTC is 08:00 here.
+test.use({ timezoneId: "Asia/Shanghai" });
+
+test.beforeEach(async ({ app }) => {
+  await app.launchApp([createSampleDress()]);
+  await app.pressText("Linen shift dress");
+  await app.pressText("Round 2");
+});
+
+async function sendDefaultSelection(app: AppDriver): Promise<void> {
+  await app.pressButton("Request review");
+  await app.pressButton("Send");
+}
+
+test("a slow review arrives on the fitting after the user has left", async ({ app }) => {
+  await app.setProviderMode("delay");
+  await sendDefaultSelection(app);
+  await app.getText("Reviewing the fit").waitFor();
+
+  await app.goBack();
+
+  await app.pressButton(/^Fit review.*Ready/);
+  await expect(app.getText("Too little room at the bust")).toBeVisible();
+});
+
+test("Cancel aborts a slow review, which leaves no record and uses no quota", async ({
+  app,
+  page,
+}) => {
+  await app.setProviderMode("delay");
+  const startedRequest = page.waitForRequest(`${API_BASE_URL}/review`);
+  await sendDefaultSelection(app);
+  const request = await startedRequest;
+
+  await app.pressButton("Cancel");
+
+  expect(await request.response()).toBeNull();
+  await expect(app.getText("Fit review")).toHaveCount(0);
+  await app.pressButton("Request review");
+  await expect(app.getText("10 left today")).toBeVisible();
+});
+
+for (const [mode, expectedTitle] of [
+  ["error", "The service had a problem"],
+  ["malformed", "Review could not be read"],
+] as const) {
+  test(`provider mode ${mode} fails the review without using quota, and Retry succeeds`, async ({
+    app,
+  }) => {
+    await app.setProviderMode(mode);
+    await sendDefaultSelection(app);
+    await expect(app.getText(expectedTitle)).toBeVisible();
+
+    await app.setProviderMode("normal");
+    await app.pressButton("Retry");
+    await app.pressButton("Send");
+
+    await expect(app.getText("0 of 3 accepted")).toBeVisible();
+    await app.goBack();
+    await app.pressButton("Request review");
+    await expect(app.getText("9 left today")).toBeVisible();
+  });
+}
+
+test("the eleventh call fails with the reset time, and Send is then disabled", async ({
+  app,
+  page,
+}) => {
+  const quotaRequest = page.waitForRequest(`${API_BASE_URL}/quota`);
+  await app.pressButton("Request review");
+  await app.getText("10 left today").waitFor();
+  const installId = (await quotaRequest).headers()["x-install-id"];
+  for (let callCount = 0; callCount < 10; callCount++) {
+    await page.request.post(`${API_BASE_URL}/review`, {
+      headers: { "X-Install-Id": installId },
+      multipart: { request: JSON.stringify({ kind: "review", fields: { garmentType: "dress" } }) },
+      failOnStatusCode: true,
+    });
+  }
+
+  await app.pressButton("Send");
+
+  await expect(app.getText("Daily limit reached")).toBeVisible();
+  await expect(app.getText("0 left today")).toBeVisible();
+  await expect(app.getText(/^The limit resets \w+ at 08:00/)).toBeVisible();
+  await app.pressButton("Retry");
+  await expect(app.getControl("button", "Send")).toBeDisabled();
+});

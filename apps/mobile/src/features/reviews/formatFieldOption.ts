@@ -1,0 +1,63 @@
+import type { TFunction } from "i18next";
+
+import { formatLength } from "@/domain/length";
+import type { FittingFields } from "@/domain/reviewFields";
+import type { FieldOption } from "@/domain/reviewSelection";
+import { joinDetails, type Formatters } from "@/i18n/formatters";
+
+/** Returns the option's request data as text. Rounds are named only where their values differ. */
+export function formatFieldOption(
+  option: FieldOption,
+  t: TFunction,
+  formatters: Formatters
+): string {
+  const roundTexts = option.values.map(({ round, fields }) => ({
+    round,
+    text: formatFields(fields, t, formatters),
+  }));
+  const firstText = roundTexts[0]?.text ?? "";
+  if (roundTexts.every(({ text }) => text === firstText)) return firstText;
+  return roundTexts
+    .filter(({ text }) => text !== "")
+    .map(({ round, text }) => t("reviews.request.roundPrefix", { round }) + text)
+    .join("\n");
+}
+
+function formatFields(fields: FittingFields, t: TFunction, formatters: Formatters): string {
+  const { language, formatGarmentType, formatBodyArea, formatMeasurementLabel } = formatters;
+  const { fabrics = [], photoDetails = [], issues = [], history = [], measurements = [] } = fields;
+  const markers = photoDetails.flatMap((photoDetail) => photoDetail.markers ?? []);
+  const lines = [
+    joinDetails([formatGarmentType(fields.garmentType ?? ""), fields.sizeCut]),
+    fields.patternSource,
+    ...fabrics.map(({ name, fiber, weight, stretchPct }) =>
+      joinDetails([
+        name,
+        fiber,
+        weight,
+        stretchPct !== undefined && t("reviews.request.stretch", { percent: stretchPct }),
+      ])
+    ),
+    fields.patternChanges,
+    joinDetails(markers.map(({ number, label }) => `${number} ${label}`.trim())),
+    ...issues.map(({ title, area = "", status, description }) =>
+      joinDetails([title, formatBodyArea(area), t(`vocabulary.issueStatus.${status}`), description])
+    ),
+    ...history.map(({ change, issueTitle, result, isReverted }) =>
+      joinDetails([
+        change,
+        issueTitle,
+        result && t(`vocabulary.followUpResult.${result}`),
+        isReverted && t("reviews.request.reverted"),
+      ])
+    ),
+    joinDetails(
+      measurements.map(
+        ({ label, value, unit }) =>
+          `${formatMeasurementLabel(label)} ${formatLength(value, unit, language)}`
+      )
+    ),
+    fields.notes,
+  ];
+  return lines.filter(Boolean).join("\n");
+}
