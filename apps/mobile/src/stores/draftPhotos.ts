@@ -1,31 +1,107 @@
+import { findById } from "@/domain/recordList";
+import { listPhotoFileNames } from "@/domain/schemas/photo";
 import type { DeviceServices } from "@/services/DeviceServices";
-import { clearImportCache, importPhoto } from "@/services/photos/importPhoto";
+import { UnreadableImageError } from "@/services/imageConverter";
+import type { PhotoSource } from "@/services/imagePicker";
+import { importPhoto } from "@/services/photos/importPhoto";
+import { clearImportCache } from "@/services/photos/photoCaches";
 
 import type { AppStores } from "./AppStores";
 import { attemptCleanup } from "./persistence/cleanup";
 
+export interface ImportProgress {
+  completedCount: number;
+  totalCount: number;
+}
+
+interface ImportFailures {
+  unreadableCount: number;
+  unsavedCount: number;
+}
+
+export type ImportOutcome =
+  | ({ status: "finished" } & ImportFailures)
+  | { status: "denied"; source: PhotoSource }
+  | { status: "pickerFailed" };
+
+type ProgressListener = (progress: ImportProgress) => void;
+
+const latestImports = new WeakMap<AppStores["fittingDraftStore"], Promise<ImportOutcome>>();
+
+/** Resolves when the photos that the user has picked are in the draft. */
+export async function waitForImport({ fittingDraftStore }: AppStores): Promise<void> {
+  await latestImports.get(fittingDraftStore);
+}
+
+/** Opens the camera or the library and imports its images into the fitting draft. Never rejects. */
+export function pickDraftPhotos(
+  stores: AppStores,
+  services: DeviceServices,
+  source: PhotoSource,
+  onProgress?: ProgressListener
+): Promise<ImportOutcome> {
+  // waitForImport covers the picker too: iOS closes it first and then downloads the selection.
+  const outcome = services.imagePicker.pickImages(source).then<ImportOutcome, ImportOutcome>(
+    async (result) => {
+      if (result.status === "denied") return { status: "denied", source };
+      const failures = await importDraftPhotos(stores, services, result.uris, onProgress);
+      return { status: "finished", ...failures };
+    },
+    async () => {
+      await attemptCleanup(() => clearImportCache(services.fileSystem));
+      return { status: "pickerFailed" };
+    }
+  );
+  latestImports.set(stores.fittingDraftStore, outcome);
+  return outcome;
+}
+
 /**
  * Imports picked images into the fitting draft, one at a time to bound memory, and clears the
- * picker's copies. Returns the number of images that could not be imported.
+ * picker's copies. It stops when the draft is discarded.
  */
 export async function importDraftPhotos(
-  { fittingDraftStore }: AppStores,
+  stores: AppStores,
   services: DeviceServices,
-  uris: readonly string[]
-): Promise<number> {
-  let failureCount = 0;
-  for (const uri of uris) {
-    const { draft, updateDraft } = fittingDraftStore.getState();
-    if (!draft) break;
+  uris: readonly string[],
+  onProgress?: ProgressListener
+): Promise<ImportFailures> {
+  const getFittingId = (): string | undefined =>
+    stores.fittingDraftStore.getState().draft?.fittingId;
+  const fittingId = getFittingId();
+  const failures = { unreadableCount: 0, unsavedCount: 0 };
+  for (const [index, uri] of uris.entries()) {
+    if (fittingId === undefined || getFittingId() !== fittingId) break;
+    onProgress?.({ completedCount: index, totalCount: uris.length });
     try {
-      const photo = await importPhoto(services, uri, draft.fittingId);
-      await updateDraft(
-        (current) => current && { ...current, addedPhotos: [...current.addedPhotos, photo] }
-      );
-    } catch {
-      failureCount += 1;
+      await addDraftPhoto(stores, services, uri, fittingId);
+    } catch (error) {
+      if (error instanceof UnreadableImageError) failures.unreadableCount += 1;
+      else failures.unsavedCount += 1;
     }
   }
-  await attemptCleanup(() => clearImportCache(services));
-  return failureCount;
+  await attemptCleanup(() => clearImportCache(services.fileSystem));
+  return failures;
+}
+
+async function addDraftPhoto(
+  { fittingDraftStore }: AppStores,
+  services: DeviceServices,
+  uri: string,
+  fittingId: string
+): Promise<void> {
+  const photo = await importPhoto(services, uri, fittingId);
+  try {
+    await fittingDraftStore
+      .getState()
+      .updateDraft((draft) =>
+        draft?.fittingId === fittingId
+          ? { ...draft, addedPhotos: [...draft.addedPhotos, photo] }
+          : draft
+      );
+  } finally {
+    if (!findById(fittingDraftStore.getState().draft?.addedPhotos ?? [], photo.id)) {
+      await attemptCleanup(() => services.photoFiles.deleteFiles(listPhotoFileNames([photo])));
+    }
+  }
 }

@@ -6,6 +6,7 @@ import { listPhotoFileNames, type Photo } from "@/domain/schemas/photo";
 import type { DeviceServices } from "@/services/DeviceServices";
 
 import type { AppStores } from "./AppStores";
+import { waitForImport } from "./draftPhotos";
 import type { FittingDraft } from "./fittingDraftStore";
 import { attemptCleanup } from "./persistence/cleanup";
 
@@ -18,13 +19,14 @@ export function applyDraftPhotos(
   return deletePhotos(savePhotos(records, draft.addedPhotos), draft.removedPhotoIds);
 }
 
-/** Saves the fitting together with the photos of the stored draft, and then removes that draft. */
+/** Saves the fitting with the draft's photos, those still importing too, and removes the draft. */
 export async function commitDraft(
-  { journalStore, fittingDraftStore }: AppStores,
+  stores: AppStores,
   { projectId, fittingId, details }: Pick<FittingDraft, "projectId" | "fittingId" | "details">
 ): Promise<void> {
-  const { draft, updateDraft } = fittingDraftStore.getState();
-  await journalStore
+  await waitForImport(stores);
+  const { draft, updateDraft } = stores.fittingDraftStore.getState();
+  await stores.journalStore
     .getState()
     .updateProject(projectId, (records, context) =>
       applyDraftPhotos(
@@ -35,10 +37,19 @@ export async function commitDraft(
   await attemptCleanup(() => updateDraft(() => null));
 }
 
+/** Removes the draft and its photo files. A running import then stops and deletes its own files. */
 export async function discardDraft(stores: AppStores, services: DeviceServices): Promise<void> {
-  const { draft, updateDraft } = stores.fittingDraftStore.getState();
-  await attemptCleanup(() => updateDraft(() => null));
-  if (draft) await deleteUnsavedPhotoFiles(stores, services, draft.projectId, draft.addedPhotos);
+  let discardedDraft = stores.fittingDraftStore.getState().draft;
+  await attemptCleanup(() =>
+    stores.fittingDraftStore.getState().updateDraft((draft) => {
+      // An update that was queued earlier can have added a photo.
+      discardedDraft = draft;
+      return null;
+    })
+  );
+  if (!discardedDraft) return;
+  const { projectId, addedPhotos } = discardedDraft;
+  await deleteUnsavedPhotoFiles(stores, services, projectId, addedPhotos);
 }
 
 export async function removeDraftPhoto(

@@ -1,6 +1,10 @@
 import * as ExpoImagePicker from "expo-image-picker";
+import { z } from "zod";
 
-import type { ImagePicker } from "../imagePicker";
+import type { ImagePicker, PhotoSource } from "../imagePicker";
+
+/** Before Android 10 the camera also asks for storage access, and rejects if that is denied. */
+const permissionErrorSchema = z.object({ code: z.literal("ERR_USER_REJECTED_PERMISSIONS") });
 
 export const nativeImagePicker: ImagePicker = {
   async pickImages(source) {
@@ -10,15 +14,12 @@ export const nativeImagePicker: ImagePicker = {
         : await ExpoImagePicker.requestMediaLibraryPermissionsAsync();
     if (!permission.granted) return { status: "denied" };
 
-    const result =
-      source === "camera"
-        ? await ExpoImagePicker.launchCameraAsync({ mediaTypes: "images" })
-        : await ExpoImagePicker.launchImageLibraryAsync({
-            mediaTypes: "images",
-            allowsMultipleSelection: true,
-            orderedSelection: true,
-          });
-    return { status: "granted", uris: listAssetUris(result) };
+    try {
+      return { status: "granted", uris: listAssetUris(await launchPicker(source)) };
+    } catch (error) {
+      if (permissionErrorSchema.safeParse(error).success) return { status: "denied" };
+      throw error;
+    }
   },
 
   async getPendingImageUris() {
@@ -26,6 +27,16 @@ export const nativeImagePicker: ImagePicker = {
     return result && "assets" in result ? listAssetUris(result) : [];
   },
 };
+
+function launchPicker(source: PhotoSource): Promise<ExpoImagePicker.ImagePickerResult> {
+  return source === "camera"
+    ? ExpoImagePicker.launchCameraAsync({ mediaTypes: "images" })
+    : ExpoImagePicker.launchImageLibraryAsync({
+        mediaTypes: "images",
+        allowsMultipleSelection: true,
+        orderedSelection: true,
+      });
+}
 
 function listAssetUris(result: ExpoImagePicker.ImagePickerResult): string[] {
   return result.canceled ? [] : result.assets.map((asset) => asset.uri);

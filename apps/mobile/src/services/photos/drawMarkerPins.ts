@@ -1,6 +1,7 @@
 import { PaintStyle, Skia, StrokeCap, StrokeJoin, type SkCanvas } from "@shopify/react-native-skia";
 
 import { overlayColors } from "@/design-system/theme/colors";
+import type { Size } from "@/domain/photoGeometry";
 import type { Marker } from "@/domain/schemas/photo";
 
 /**
@@ -30,7 +31,7 @@ const REFERENCE_LONG_EDGE = 900;
 /** Draws each marker as a numbered disc on a canvas of the given size in pixels. */
 export function drawMarkerPins(
   canvas: SkCanvas,
-  { width, height }: { width: number; height: number },
+  { width, height }: Size,
   markers: readonly Marker[]
 ): void {
   const scale = Math.max(width, height) / REFERENCE_LONG_EDGE;

@@ -1,18 +1,22 @@
-import {
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  Skia,
-  type SkCanvas,
-  type SkImage,
-} from "@shopify/react-native-skia";
+import { ImageFormat, Skia, type SkCanvas, type SkImage } from "@shopify/react-native-skia";
 
-const JPEG_QUALITY = 85;
+import { FULL_CROP, type Size } from "@/domain/photoGeometry";
 
-export interface EncodedJpeg {
+import { disposeAfter, renderCrop } from "./imageRendering";
+
+export const JPEG_QUALITY = 85;
+
+export interface EncodedJpeg extends Size {
   bytes: Uint8Array;
-  width: number;
-  height: number;
+}
+
+/** The caller disposes the returned image. */
+export function decodeImage(imageBytes: Uint8Array): SkImage {
+  const image = disposeAfter(Skia.Data.fromBytes(imageBytes), (data) =>
+    Skia.Image.MakeImageFromEncoded(data)
+  );
+  if (!image) throw new Error(`Skia cannot decode imageBytes of length ${imageBytes.length}`);
+  return image;
 }
 
 /** Decodes imageBytes for the duration of `read` and then frees the pixels. */
@@ -20,42 +24,22 @@ export function readImage<Result>(
   imageBytes: Uint8Array,
   read: (image: SkImage) => Result
 ): Result {
-  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(imageBytes));
-  if (!image) throw new Error(`Skia cannot decode imageBytes of length ${imageBytes.length}`);
-  try {
-    return read(image);
-  } finally {
-    image.dispose();
-  }
+  return disposeAfter(decodeImage(imageBytes), read);
 }
 
-/** Scales the image down to maxLongEdge and encodes it. Skia's encoder writes no metadata. */
+/** Skia's encoder writes no EXIF, XMP or IPTC segment. */
+export function encodeSnapshot(snapshot: SkImage): Uint8Array {
+  return snapshot.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
+}
+
+/** Scales the image down to maxLongEdge and encodes it. */
 export function encodeJpeg(
   image: SkImage,
   maxLongEdge: number,
-  drawOverlay?: (canvas: SkCanvas, size: { width: number; height: number }) => void
+  drawOverlay?: (canvas: SkCanvas, size: Size) => void
 ): EncodedJpeg {
-  const scale = Math.min(1, maxLongEdge / Math.max(image.width(), image.height()));
-  const width = Math.max(1, Math.round(image.width() * scale));
-  const height = Math.max(1, Math.round(image.height() * scale));
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`Skia cannot allocate a ${width}x${height} surface`);
-  try {
-    surface
-      .getCanvas()
-      .drawImageRectOptions(
-        image,
-        Skia.XYWHRect(0, 0, image.width(), image.height()),
-        Skia.XYWHRect(0, 0, width, height),
-        FilterMode.Linear,
-        MipmapMode.Nearest
-      );
-    drawOverlay?.(surface.getCanvas(), { width, height });
-    const snapshot = surface.makeImageSnapshot();
-    const bytes = snapshot.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
-    snapshot.dispose();
-    return { bytes, width, height };
-  } finally {
-    surface.dispose();
-  }
+  return renderCrop(image, FULL_CROP, maxLongEdge, (surface, size) => {
+    drawOverlay?.(surface.getCanvas(), size);
+    return { ...size, bytes: disposeAfter(surface.makeImageSnapshot(), encodeSnapshot) };
+  });
 }

@@ -1,12 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 
-import { spacing } from "@/design-system";
+import { sizes, spacing, Touchable } from "@/design-system";
 import type { ProjectRecords } from "@/domain/journal";
 import { filterByFitting } from "@/domain/recordList";
+import type { AppNavigation } from "@/navigation/types";
 
 import { MarkerPins } from "./MarkerPins";
 import { PhotoImage } from "./PhotoImage";
+import { usePhotoLabel } from "./usePhotoLabel";
 import { ViewAngleLabel } from "./ViewAngleLabel";
 
 const PHOTO_HEIGHT = 280;
@@ -17,6 +21,11 @@ interface PhotoCarouselProps {
 }
 
 export function PhotoCarousel({ records, fittingId }: PhotoCarouselProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
+  const getPhotoLabel = usePhotoLabel();
+  const maxPhotoWidth = useWindowDimensions().width - 2 * spacing.screen;
+  const projectId = records.project.id;
   const photos = filterByFitting(records.photos, fittingId);
   if (photos.length === 0) return null;
   return (
@@ -27,15 +36,26 @@ export function PhotoCarousel({ records, fittingId }: PhotoCarouselProps): React
       initialNumToRender={3}
       style={styles.list}
       contentContainerStyle={styles.content}
-      renderItem={({ item: photo }) => (
-        <PhotoImage
-          fileName={photo.thumbnailUri}
-          style={{ height: PHOTO_HEIGHT, aspectRatio: photo.width / photo.height }}
-        >
-          <MarkerPins markers={photo.markers} />
-          <ViewAngleLabel viewAngle={photo.viewAngle} />
-        </PhotoImage>
-      )}
+      renderItem={({ item: photo, index }) => {
+        const aspectRatio = photo.width / photo.height;
+        return (
+          <Touchable
+            aria-label={getPhotoLabel(t("photos.viewPhoto", { number: index + 1 }), photo)}
+            onPress={() =>
+              navigation.navigate("PhotoViewer", { projectId, fittingId, photoId: photo.id })
+            }
+            style={styles.touchTarget}
+          >
+            <PhotoImage
+              fileName={photo.thumbnailUri}
+              style={{ width: Math.min(PHOTO_HEIGHT * aspectRatio, maxPhotoWidth), aspectRatio }}
+            >
+              <MarkerPins markers={photo.markers} />
+              <ViewAngleLabel viewAngle={photo.viewAngle} />
+            </PhotoImage>
+          </Touchable>
+        );
+      }}
     />
   );
 }
@@ -43,4 +63,9 @@ export function PhotoCarousel({ records, fittingId }: PhotoCarouselProps): React
 const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -spacing.screen },
   content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  touchTarget: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+  },
 });

@@ -10,12 +10,22 @@ interface PhotoImageProps {
   /** A photo's thumbnailUri in lists, or its fileUri where it is shown large. */
   fileName: string;
   style: StyleProp<ViewStyle>;
+  /** Shows the whole photo, decoded at its full resolution. */
+  isZoomable?: boolean;
+  /** For a frame too small for text: a missing file shows only an icon. */
+  isCompact?: boolean;
   /** Overlays such as a view label. */
   children?: ReactNode;
 }
 
 /** Fills a rounded frame with a stored photo, or says that its file is missing. */
-export function PhotoImage({ fileName, style, children }: PhotoImageProps): ReactElement {
+export function PhotoImage({
+  fileName,
+  style,
+  isZoomable = false,
+  isCompact = false,
+  children,
+}: PhotoImageProps): ReactElement {
   const { t } = useTranslation();
   const { photoFiles } = useServices();
   const styles = useStyles();
@@ -25,14 +35,18 @@ export function PhotoImage({ fileName, style, children }: PhotoImageProps): Reac
       {failedFileName === fileName ? (
         <>
           <Icon name="image-outline" color="textTertiary" />
-          <Text variant="caption" color="textTertiary" align="center">
-            {t("photos.missingFile")}
-          </Text>
+          {!isCompact && (
+            <Text variant="caption" color="textTertiary" align="center">
+              {t("photos.missingFile")}
+            </Text>
+          )}
         </>
       ) : (
         <Image
           source={{ uri: photoFiles.getImageUri(fileName) }}
           recyclingKey={fileName}
+          contentFit={isZoomable ? "contain" : "cover"}
+          allowDownscaling={!isZoomable}
           // The default disk cache would keep a copy after the photo is masked or deleted.
           cachePolicy="memory"
           accessibilityLabel=""

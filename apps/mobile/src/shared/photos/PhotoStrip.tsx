@@ -1,31 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, ScrollView, View } from "react-native";
+import { ActivityIndicator, ScrollView } from "react-native";
 
 import {
   ActionSheet,
+  Column,
   createStyles,
   Field,
   Icon,
   radii,
-  sizes,
   spacing,
   Text,
   Touchable,
+  useConfirmation,
   useTheme,
   useToast,
 } from "@/design-system";
 import type { ProjectRecords } from "@/domain/journal";
 import { filterByFitting } from "@/domain/recordList";
 import type { Photo } from "@/domain/schemas/photo";
+import type { AppNavigation } from "@/navigation/types";
 import { useServices } from "@/services/DeviceServices";
 import { useFittingDraftStore, useStores } from "@/stores/AppStores";
 import { applyDraftPhotos, removeDraftPhoto } from "@/stores/fittingDraftActions";
 
-import { PhotoImage } from "./PhotoImage";
-import { PhotoImportBanner } from "./PhotoImportBanner";
+import { PhotoImportStatus } from "./PhotoImportStatus";
+import { PhotoTile, TILE_SIZE } from "./PhotoTile";
 import { usePhotoImport } from "./usePhotoImport";
-import { ViewAngleLabel } from "./ViewAngleLabel";
 
 interface PhotoStripProps {
   records: ProjectRecords;
@@ -41,56 +43,63 @@ export function PhotoStrip({ records, fittingId }: PhotoStripProps): ReactElemen
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const services = useServices();
   const stores = useStores();
+  const navigation = useNavigation<AppNavigation>();
+  const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const draft = useFittingDraftStore((draftState) => draftState.draft);
   const photos = filterByFitting(applyDraftPhotos(records, draft).photos, fittingId);
-  const isImporting = state.status === "importing";
+  const projectId = records.project.id;
+  const isImporting = state.status === "picking" || state.status === "importing";
 
-  function removePhoto(photo: Photo): void {
-    removeDraftPhoto(stores, services, records.project.id, photo).catch(() =>
+  async function removePhoto(photo: Photo): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("photos.remove.title"),
+      message: t("photos.remove.message"),
+      confirmLabel: t("photos.remove.confirm"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await removeDraftPhoto(stores, services, projectId, photo).catch(() =>
       showToast({ message: t("common.saveFailed"), isError: true })
     );
   }
 
   return (
-    <Field label={t("photos.title")}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.strip}
-        contentContainerStyle={styles.content}
-      >
-        <Touchable
-          disabled={isImporting}
-          onPress={() => setIsChoosingSource(true)}
-          style={[styles.tile, styles.addTile]}
+    <Column gap="sm">
+      <Field label={t("photos.title")} hint={photos.length > 0 ? t("photos.editHint") : undefined}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.strip}
+          contentContainerStyle={styles.content}
         >
-          {isImporting ? (
-            <ActivityIndicator color={colors.primary} />
-          ) : (
-            <Icon name="camera-outline" size={26} color="primary" />
-          )}
-          <Text variant="label" color="primary" align="center">
-            {t("photos.addPhoto")}
-          </Text>
-        </Touchable>
-        {photos.map((photo, index) => (
-          <PhotoImage key={photo.id} fileName={photo.thumbnailUri} style={styles.tile}>
-            <ViewAngleLabel viewAngle={photo.viewAngle} />
-            <Touchable
-              aria-label={t("photos.removePhoto", { number: index + 1 })}
-              onPress={() => removePhoto(photo)}
-              style={styles.removeButton}
-            >
-              <View style={styles.removeIcon}>
-                <Icon name="close" size={16} />
-              </View>
-            </Touchable>
-          </PhotoImage>
-        ))}
-      </ScrollView>
-      <PhotoImportBanner state={state} />
+          <Touchable
+            disabled={isImporting}
+            onPress={() => setIsChoosingSource(true)}
+            style={styles.addTile}
+          >
+            {isImporting ? (
+              <ActivityIndicator color={colors.primary} aria-hidden />
+            ) : (
+              <Icon name="camera-outline" size={26} color="primary" />
+            )}
+            <Text variant="label" color="primary" align="center">
+              {t("photos.addPhoto")}
+            </Text>
+          </Touchable>
+          {photos.map((photo, index) => (
+            <PhotoTile
+              key={photo.id}
+              photo={photo}
+              number={index + 1}
+              onEdit={() => navigation.navigate("PhotoEditor", { projectId, photoId: photo.id })}
+              onRemove={() => removePhoto(photo)}
+            />
+          ))}
+        </ScrollView>
+      </Field>
+      <PhotoImportStatus state={state} />
       {isChoosingSource && (
         <ActionSheet
           title={t("photos.addPhoto")}
@@ -109,15 +118,15 @@ export function PhotoStrip({ records, fittingId }: PhotoStripProps): ReactElemen
           ]}
         />
       )}
-    </Field>
+    </Column>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   strip: { marginHorizontal: -spacing.screen },
   content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
-  tile: { width: 104, minHeight: 136 },
   addTile: {
+    ...TILE_SIZE,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
@@ -127,14 +136,4 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.accent,
     backgroundColor: colors.primaryTint,
   },
-  removeButton: {
-    position: "absolute",
-    top: 0,
-    right: 0,
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: "flex-end",
-    padding: 6,
-  },
-  removeIcon: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.surface },
 }));

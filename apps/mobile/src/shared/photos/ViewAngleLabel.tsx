@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { overlayColors, radii, spacing, Text } from "@/design-system";
+import { spacing } from "@/design-system";
 import type { ViewAngle } from "@/domain/schemas/photo";
+
+import { OverlayLabel } from "./OverlayLabel";
 
 /** Names a photo's view in its lower left corner. */
 export function ViewAngleLabel({
@@ -13,24 +15,9 @@ export function ViewAngleLabel({
 }): ReactElement | null {
   const { t } = useTranslation();
   if (!viewAngle) return null;
-  return (
-    <View style={styles.label}>
-      <Text variant="captionStrong" style={styles.text}>
-        {t(`vocabulary.viewAngle.${viewAngle}`)}
-      </Text>
-    </View>
-  );
+  return <OverlayLabel text={t(`vocabulary.viewAngle.${viewAngle}`)} style={styles.label} />;
 }
 
 const styles = StyleSheet.create({
-  label: {
-    position: "absolute",
-    left: spacing.sm,
-    bottom: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
-    borderRadius: radii.full,
-    backgroundColor: overlayColors.label,
-  },
-  text: { color: overlayColors.foreground },
+  label: { position: "absolute", left: spacing.sm, bottom: spacing.sm },
 });

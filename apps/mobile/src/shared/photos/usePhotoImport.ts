@@ -3,12 +3,10 @@ import { useState } from "react";
 import { useServices } from "@/services/DeviceServices";
 import type { PhotoSource } from "@/services/imagePicker";
 import { useStores } from "@/stores/AppStores";
-import { importDraftPhotos } from "@/stores/draftPhotos";
+import { pickDraftPhotos, type ImportOutcome, type ImportProgress } from "@/stores/draftPhotos";
 
 export type PhotoImportState =
-  | { status: "idle" | "importing" | "pickerFailed" }
-  | { status: "denied"; source: PhotoSource }
-  | { status: "unreadable"; failureCount: number };
+  { status: "idle" | "picking" } | ({ status: "importing" } & ImportProgress) | ImportOutcome;
 
 interface PhotoImport {
   state: PhotoImportState;
@@ -22,15 +20,11 @@ export function usePhotoImport(): PhotoImport {
   const [state, setState] = useState<PhotoImportState>({ status: "idle" });
 
   async function importPhotos(source: PhotoSource): Promise<void> {
-    try {
-      const result = await services.imagePicker.pickImages(source);
-      if (result.status === "denied") return setState({ status: "denied", source });
-      setState({ status: "importing" });
-      const failureCount = await importDraftPhotos(stores, services, result.uris);
-      setState(failureCount > 0 ? { status: "unreadable", failureCount } : { status: "idle" });
-    } catch {
-      setState({ status: "pickerFailed" });
-    }
+    setState({ status: "picking" });
+    const outcome = await pickDraftPhotos(stores, services, source, (progress) =>
+      setState({ status: "importing", ...progress })
+    );
+    setState(outcome);
   }
 
   return { state, importPhotos };
