@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
 import { sizes, spacing, Touchable } from "@/design-system";
 import type { ProjectRecords } from "@/domain/journal";
@@ -29,17 +29,17 @@ export function PhotoCarousel({ records, fittingId }: PhotoCarouselProps): React
   const photos = filterByFitting(records.photos, fittingId);
   if (photos.length === 0) return null;
   return (
-    <FlatList
+    <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      data={photos}
-      initialNumToRender={3}
       style={styles.list}
       contentContainerStyle={styles.content}
-      renderItem={({ item: photo, index }) => {
+    >
+      {photos.map((photo, index) => {
         const aspectRatio = photo.width / photo.height;
         return (
           <Touchable
+            key={photo.id}
             aria-label={getPhotoLabel(t("photos.viewPhoto", { number: index + 1 }), photo)}
             onPress={() =>
               navigation.navigate("PhotoViewer", { projectId, fittingId, photoId: photo.id })
@@ -55,8 +55,8 @@ export function PhotoCarousel({ records, fittingId }: PhotoCarouselProps): React
             </PhotoImage>
           </Touchable>
         );
-      }}
-    />
+      })}
+    </ScrollView>
   );
 }
 
