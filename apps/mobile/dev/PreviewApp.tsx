@@ -5,6 +5,7 @@ import type { ProjectRecords } from "@/domain/journal";
 import type { DeviceServices } from "@/services/DeviceServices";
 
 import { createPreviewServices } from "./createPreviewServices";
+import { createPhotoBenchmark, type PhotoBenchmark } from "./photoBenchmark";
 import { replaceStoredJournal } from "./samples/replaceStoredJournal";
 
 declare global {
@@ -14,6 +15,7 @@ declare global {
       services: DeviceServices;
       /** Replaces the stored journal and launches the app again. */
       loadJournal: (projects: ProjectRecords[]) => Promise<void>;
+      createPhotoBenchmark: () => Promise<PhotoBenchmark>;
     };
   }
 }
@@ -30,6 +32,7 @@ export function PreviewApp(): ReactElement | null {
           await replaceStoredJournal(previewServices, projects);
           setServices(previewServices);
         },
+        createPhotoBenchmark: () => createPhotoBenchmark(previewServices.photoFiles),
       };
       setServices(previewServices);
     });

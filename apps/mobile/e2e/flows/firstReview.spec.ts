@@ -1,9 +1,6 @@
-import path from "node:path";
+import { TAGGED_PHOTO_PATH } from "@test/jpegMetadata";
 
 import { expect, test } from "../support/fixtures";
-
-/** 1200 by 900 pixels with EXIF orientation 6, so upright it is a portrait. */
-const SIDEWAYS_PHOTO_PATH = path.join(__dirname, "../../test/fixtures/muslin-orientation-6.jpg");
 
 test("a project, its photo, its review and the accepted issues survive a reload", async ({
   app,
@@ -17,7 +14,7 @@ test("a project, its photo, its review and the accepted issues survive a reload"
 
   await app.pressButton("New fitting");
   await app.pressButton("Add photo");
-  await app.chooseFiles("Choose from library", SIDEWAYS_PHOTO_PATH);
+  await app.chooseFiles("Choose from library", TAGGED_PHOTO_PATH);
   await app.getControl("button", "Remove photo 1").waitFor();
   await app.pressButton("Save");
 
