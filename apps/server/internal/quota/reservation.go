@@ -55,8 +55,9 @@ func (s *Store) Reserve(ctx context.Context, installID uuid.UUID) (Reservation, 
 
 // Commit counts the reservation as a success on the date that it was made, and returns the usage
 // on the current date. A reservation that no longer exists counts nothing.
-func (s *Store) Commit(ctx context.Context, reservation Reservation) (usage Usage, err error) {
-	err = s.runTransaction(ctx, func(tx *gorm.DB) (err error) {
+func (s *Store) Commit(ctx context.Context, reservation Reservation) (Usage, error) {
+	var usages map[uuid.UUID]Usage
+	err := s.runTransaction(ctx, func(tx *gorm.DB) (err error) {
 		if _, err := lockUsage(tx, reservation); err != nil {
 			return err
 		}
@@ -67,10 +68,10 @@ func (s *Store) Commit(ctx context.Context, reservation Reservation) (usage Usag
 		if _, err := addSuccessCount(tx, reservation, int(deletion.RowsAffected)); err != nil {
 			return err
 		}
-		usage, err = s.readUsage(tx, reservation.InstallID)
+		usages, err = s.readUsages(tx, reservation.InstallID)
 		return err
 	})
-	return usage, err
+	return usages[reservation.InstallID], err
 }
 
 // Release frees the reservation without counting it.

@@ -3,20 +3,17 @@ package quota
 
 import (
 	"context"
-	"database/sql"
 	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/graph-gophers/dataloader/v7"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
 
 const (
-	// UsageQuery is the statement behind GetUsage. The benchmark gives the same text to pgbench.
-	UsageQuery = "SELECT success_count FROM install_usages WHERE install_id = ? AND usage_date = ?"
 	// OperationTimeout bounds each Store method, so an unresponsive database counts as unavailable.
 	OperationTimeout = 3 * time.Second
 
@@ -42,13 +39,6 @@ type Limits struct {
 	GlobalDaily int
 }
 
-// Usage is an install's quota on one UTC date.
-type Usage struct {
-	Date  time.Time
-	Used  int
-	Limit int
-}
-
 type installUsage struct {
 	InstallID    uuid.UUID `gorm:"primaryKey"`
 	UsageDate    time.Time `gorm:"primaryKey"`
@@ -62,28 +52,22 @@ type globalUsage struct {
 
 // Store keeps the quota in PostgreSQL. It is safe for concurrent use across server instances.
 type Store struct {
-	db     *gorm.DB
-	limits Limits
-	now    func() time.Time
+	db          *gorm.DB
+	limits      Limits
+	now         func() time.Time
+	usageLoader *dataloader.Loader[uuid.UUID, Usage]
 }
 
 // NewStore returns a Store that enforces limits.
 func NewStore(db *gorm.DB, limits Limits, now func() time.Time) *Store {
-	return &Store{db: db, limits: limits, now: now}
+	store := &Store{db: db, limits: limits, now: now}
+	store.usageLoader = store.newUsageLoader()
+	return store
 }
 
 // CheckConnection returns ErrUnavailable if the database does not answer.
 func (s *Store) CheckConnection(ctx context.Context) error {
 	return s.runOperation(ctx, func(db *gorm.DB) error { return db.Exec("SELECT 1").Error })
-}
-
-// GetUsage returns the install's usage on the current UTC date.
-func (s *Store) GetUsage(ctx context.Context, installID uuid.UUID) (usage Usage, err error) {
-	err = s.runOperation(ctx, func(db *gorm.DB) (err error) {
-		usage, err = s.readUsage(db, installID)
-		return err
-	})
-	return usage, err
 }
 
 // CountProviderCall adds one call to the global count, or returns ErrGlobalLimit.
@@ -111,16 +95,6 @@ func (s *Store) DeleteExpiredRows(ctx context.Context) error {
 		}
 	}
 	return nil
-}
-
-func (s *Store) readUsage(db *gorm.DB, installID uuid.UUID) (Usage, error) {
-	usage := Usage{Date: truncateToDate(s.now()), Limit: s.limits.InstallDaily}
-	// This is the most frequent query. Row skips reflection, and pgtype.UUID skips a conversion to text.
-	err := db.Raw(UsageQuery, pgtype.UUID{Bytes: installID, Valid: true}, usage.Date).Row().Scan(&usage.Used)
-	if errors.Is(err, sql.ErrNoRows) {
-		return usage, nil
-	}
-	return usage, err
 }
 
 // runOperation applies OperationTimeout and wraps every error except a refusal in ErrUnavailable.

@@ -10,6 +10,7 @@ import (
 	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"basteline/server/internal/database"
 	"basteline/server/internal/database/databasetest"
@@ -63,6 +64,35 @@ func (s storeFixture) tryReserve() error {
 
 func TestNewInstallHasNoUsageOnTheUTCDate(t *testing.T) {
 	assert.Equal(t, quota.Usage{Date: noon.Add(-12 * time.Hour), Limit: 10}, createStore(t, 10).mustGetUsage())
+}
+
+func TestSimultaneousReadsReturnTheUsageOfEachInstall(t *testing.T) {
+	store := createStore(t, 100)
+	successCounts := map[uuid.UUID]int{uuid.New(): 0}
+	for successCount := 1; successCount < 50; successCount++ {
+		id := uuid.New()
+		successCounts[id] = successCount
+		require.NoError(t, store.db.Exec("INSERT INTO install_usages VALUES (?, ?, ?)", id, noon, successCount).Error)
+	}
+
+	var group errgroup.Group
+	for id, expectedCount := range successCounts {
+		group.Go(func() error {
+			usage, err := store.GetUsage(t.Context(), id)
+			assert.Equal(t, expectedCount, usage.Used)
+			return err
+		})
+	}
+	require.NoError(t, group.Wait())
+}
+
+func TestGetUsageSeesACommitAfterAnEarlierRead(t *testing.T) {
+	store := createStore(t, 10)
+	store.mustGetUsage()
+
+	store.mustCommit(store.mustReserve())
+
+	assert.Equal(t, 1, store.mustGetUsage().Used)
 }
 
 func TestReservationIsNotCountedAsUsed(t *testing.T) {
