@@ -1,5 +1,4 @@
-import type { ProjectRecords } from "@/domain/journal";
-import { putProject } from "@/domain/projects";
+import { createJournal, type ProjectRecords } from "@/domain/journal";
 import { listPhotoFileNames } from "@/domain/schemas/photo";
 import type { DeviceServices } from "@/services/DeviceServices";
 import { loadJournal } from "@/stores/persistence/loadJournal";
@@ -12,7 +11,7 @@ export async function storeProjects(
   services: DeviceServices,
   projects: readonly ProjectRecords[]
 ): Promise<void> {
-  await saveJournal(services.storage, null, projects.reduce(putProject, new Map()));
+  await saveJournal(services.storage, null, createJournal(projects));
   for (const fileName of listPhotoFileNames(projects.flatMap((records) => records.photos))) {
     await services.fileSystem.writeFile(
       services.photoFiles.directoryUri + fileName,

@@ -1,5 +1,13 @@
-import { ENTITY_TYPES, listRecords, type ProjectRecords } from "./journal";
+import {
+  ENTITY_TYPES,
+  listRecords,
+  type EntityType,
+  type JournalDocuments,
+  type JournalRecord,
+  type ProjectRecords,
+} from "./journal";
 import { findById } from "./recordList";
+import { listPhotoFileNames } from "./schemas/photo";
 
 /** Returns a description of each broken rule among one project's records. */
 export function listIntegrityErrors(records: ProjectRecords): string[] {
@@ -9,6 +17,41 @@ export function listIntegrityErrors(records: ProjectRecords): string[] {
     ...listChainErrors(records),
     ...listFixedIssueErrors(records),
   ];
+}
+
+/**
+ * Describes the first record ID or photo file name that two projects share. Loading groups records
+ * by fitting ID and deleting a photo deletes its files, so neither may be shared.
+ */
+export function findProjectCollision(projects: readonly ProjectRecords[]): string | undefined {
+  return findDuplicate(
+    projects.flatMap((records) => [
+      ...ENTITY_TYPES.flatMap((entityType) =>
+        describeIds(entityType, listRecords(records, entityType))
+      ),
+      ...new Set(listPhotoFileNames(records.photos).map((fileName) => `file name ${fileName}`)),
+    ])
+  );
+}
+
+/** Describes the first ID that repeats within its entity type. */
+export function findDuplicateId(documents: JournalDocuments): string | undefined {
+  return findDuplicate(
+    ENTITY_TYPES.flatMap((entityType) => describeIds(entityType, documents[entityType]))
+  );
+}
+
+function describeIds(entityType: EntityType, records: readonly JournalRecord[]): string[] {
+  return records.map((record) => `${entityType} id ${record.id}`);
+}
+
+function findDuplicate(values: readonly string[]): string | undefined {
+  const seenValues = new Set<string>();
+  for (const value of values) {
+    if (seenValues.has(value)) return value;
+    seenValues.add(value);
+  }
+  return undefined;
 }
 
 function listDuplicateIdErrors(records: ProjectRecords): string[] {

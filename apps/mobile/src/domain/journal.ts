@@ -65,6 +65,20 @@ export function listRecords(
   return entityType === "projects" ? [records.project] : records[entityType];
 }
 
+export function listJournalPhotos(journal: Journal): Photo[] {
+  return [...journal.values()].flatMap((records) => records.photos);
+}
+
+export function createJournal(projects: readonly ProjectRecords[]): Journal {
+  return new Map(projects.map((records) => [records.project.id, records]));
+}
+
+export class MissingParentError extends Error {
+  constructor(parentId: string) {
+    super(`parent record ${parentId} does not exist`);
+  }
+}
+
 /** Groups documents by project. Throws if a record has no parent or a project ID repeats. */
 export function groupDocuments(documents: JournalDocuments): Journal {
   type Group = { project: Project } & Omit<JournalDocuments, "projects">;
@@ -73,7 +87,7 @@ export function groupDocuments(documents: JournalDocuments): Journal {
 
   function getGroup(groups: Map<string, Group>, parentId: string): Group {
     const group = groups.get(parentId);
-    if (!group) throw new Error(`parent record ${parentId} does not exist`);
+    if (!group) throw new MissingParentError(parentId);
     return group;
   }
 

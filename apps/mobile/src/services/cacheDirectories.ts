@@ -17,3 +17,9 @@ export function getCacheDirectoryUri(
 ): string {
   return `${fileSystem.cacheDirectoryUri}${name}/`;
 }
+
+export async function clearCaches(fileSystem: FileSystem): Promise<void> {
+  for (const name of CACHE_DIRECTORY_NAMES)
+    await fileSystem.deleteDirectory(getCacheDirectoryUri(fileSystem, name));
+  await fileSystem.clearLibraryCaches();
+}

@@ -14,23 +14,30 @@ import type { DeviceServices } from "@/services/DeviceServices";
 import { attemptCleanup } from "./persistence/cleanup";
 import { loadJournal, type StoredJournal } from "./persistence/loadJournal";
 import { NewerFormatError } from "./persistence/manifest";
-import { saveJournal } from "./persistence/saveJournal";
+import { overwriteJournal, saveJournal } from "./persistence/saveJournal";
+import { PENDING_DELETION_KEY } from "./persistence/storageKeys";
 import { createTaskQueue } from "./taskQueue";
 
-export type JournalStatus = "loading" | "ready" | "unreadable" | "newerFormat";
+/** The statuses that block updates and show the recovery screen. */
+export type RecoveryStatus = "unreadable" | "newerFormat" | "deletionPending";
+export type JournalStatus = "loading" | "ready" | RecoveryStatus;
 export type JournalUpdate = (journal: Journal, context: ActionContext) => Journal;
 export type ProjectUpdate = (records: ProjectRecords, context: ActionContext) => ProjectRecords;
 
 export interface JournalState {
   status: JournalStatus;
   journal: Journal;
-  /** Whether storage holds a manifest. Without one, no photo file counts as unreferenced. */
+  /** Whether a manifest has been loaded or saved. */
   hasManifest: () => boolean;
   load: () => Promise<void>;
   /** Queues an update of the last saved journal. The state changes only after the save succeeds. */
   updateJournal: (update: JournalUpdate) => Promise<void>;
   /** Like updateJournal, and sets updatedAt. Does nothing if the project has been deleted. */
   updateProject: (projectId: string, update: ProjectUpdate) => Promise<void>;
+  /** Saves `journal` over one that failed to load. The status is "loading" until the next load. */
+  replaceUnreadableJournal: (journal: Journal) => Promise<void>;
+  /** Commits to Delete all, after the queued updates. The status is "loading" until the next load. */
+  beginDeletion: () => Promise<void>;
 }
 
 export function createJournalStore({
@@ -49,7 +56,13 @@ export function createJournalStore({
     load: () =>
       enqueueTask(async () => {
         try {
+          if ((await storage.getItem(PENDING_DELETION_KEY)) !== null)
+            return set({ status: "deletionPending" });
           storedJournal = await loadJournal(storage);
+          // A manifest precedes the first photo file. Opening an empty journal here would let a
+          // later launch delete the photos of the lost records.
+          if (!storedJournal && (await photoFiles.listFileNames()).length > 0)
+            return set({ status: "unreadable" });
           set({ status: "ready", journal: storedJournal?.journal ?? new Map() });
         } catch (error) {
           set({ status: error instanceof NewerFormatError ? "newerFormat" : "unreadable" });
@@ -79,6 +92,19 @@ export function createJournalStore({
         const records = update(previousRecords, context);
         if (records === previousRecords) return journal;
         return putProject(journal, patchProject(records, { updatedAt: context.now }));
+      }),
+
+    replaceUnreadableJournal: (journal) =>
+      enqueueTask(async () => {
+        if (get().status === "ready") throw new Error("journal cannot be replaced in status ready");
+        await overwriteJournal(storage, journal);
+        set({ status: "loading" });
+      }),
+
+    beginDeletion: () =>
+      enqueueTask(async () => {
+        await storage.setItem(PENDING_DELETION_KEY, clock.now().toISOString());
+        set({ status: "loading", journal: new Map() });
       }),
   }));
 }

@@ -1,39 +1,63 @@
+import { listJournalPhotos } from "@/domain/journal";
 import { failInterruptedReviews } from "@/domain/reviews";
 import { listPhotoFileNames } from "@/domain/schemas/photo";
+import { clearCaches } from "@/services/cacheDirectories";
 import type { DeviceServices } from "@/services/DeviceServices";
 
 import type { AppStores } from "./AppStores";
+import { finishDeletion } from "./deleteAllData";
 import { importDraftPhotos } from "./draftPhotos";
 import { attemptCleanup } from "./persistence/cleanup";
+import { finishQuarantine, isQuarantinePending } from "./quarantine";
 
 /** Loads every store at launch and finishes what a killed process left undone. Never rejects. */
 export async function loadStores(stores: AppStores, services: DeviceServices): Promise<void> {
+  const { fittingDraftStore, journalStore, preferencesStore } = stores;
+  const { load, updateJournal } = journalStore.getState();
   // Unreadable preferences or an unreadable draft must not lock the user out of the journal.
   const [draftResult] = await Promise.allSettled([
-    stores.fittingDraftStore.getState().load(),
-    stores.preferencesStore.getState().load(),
-    stores.journalStore.getState().load(),
+    fittingDraftStore.getState().load(),
+    preferencesStore.getState().load(),
+    load(),
   ]);
-  const { status, hasManifest, updateJournal } = stores.journalStore.getState();
-  if (status !== "ready") return;
-  await attemptCleanup(() => updateJournal(failInterruptedReviews));
-  if (draftResult.status === "rejected") return;
+  if (journalStore.getState().status === "deletionPending") {
+    await attemptCleanup(() => finishDeletion(stores, services));
+    await load();
+  }
+  if (journalStore.getState().status !== "ready") return;
 
-  await attemptCleanup(async () => {
-    await importDraftPhotos(stores, services, await services.imagePicker.getPendingImageUris());
-  });
-  if (hasManifest()) await attemptCleanup(() => deleteUnreferencedPhotoFiles(stores, services));
+  await attemptCleanup(() => updateJournal(failInterruptedReviews));
+  // An unreadable draft may reference any photo file, so all stay until another draft replaces it.
+  if (draftResult.status === "fulfilled") {
+    await attemptCleanup(async () => {
+      await discardObsoleteDraft(stores, services);
+      await removeUnreferencedPhotoFiles(stores, services);
+    });
+    await attemptCleanup(async () => {
+      await importDraftPhotos(stores, services, await services.imagePicker.getPendingImageUris());
+    });
+  }
+  await attemptCleanup(() => clearCaches(services.fileSystem));
 }
 
-async function deleteUnreferencedPhotoFiles(
+/** A draft cannot be saved once its project is deleted or a restore has replaced its journal. */
+async function discardObsoleteDraft(stores: AppStores, services: DeviceServices): Promise<void> {
+  const { draft, updateDraft } = stores.fittingDraftStore.getState();
+  if (!draft) return;
+  const hasProject = stores.journalStore.getState().journal.has(draft.projectId);
+  if (!hasProject || (await isQuarantinePending(services))) await updateDraft(() => null);
+}
+
+async function removeUnreferencedPhotoFiles(
   stores: AppStores,
-  { photoFiles }: DeviceServices
+  services: DeviceServices
 ): Promise<void> {
-  const savedPhotos = [...stores.journalStore.getState().journal.values()].flatMap(
-    (records) => records.photos
-  );
+  const savedPhotos = listJournalPhotos(stores.journalStore.getState().journal);
   const draftPhotos = stores.fittingDraftStore.getState().draft?.addedPhotos ?? [];
   const referencedFileNames = new Set(listPhotoFileNames([...savedPhotos, ...draftPhotos]));
-  const fileNames = await photoFiles.listFileNames();
-  await photoFiles.deleteFiles(fileNames.filter((fileName) => !referencedFileNames.has(fileName)));
+  const fileNames = (await services.photoFiles.listFileNames()).filter(
+    (fileName) => !referencedFileNames.has(fileName)
+  );
+  if (await isQuarantinePending(services)) await finishQuarantine(services, fileNames);
+  else await services.photoFiles.deleteFiles(fileNames);
 }

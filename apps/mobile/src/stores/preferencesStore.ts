@@ -12,9 +12,11 @@ import { createTaskQueue } from "./taskQueue";
 
 const INCH_REGION_CODES = ["US", "LR", "MM"];
 
+export const languagePreferenceSchema = z.enum(["system", ...languageSchema.options]);
+
 const preferencesSchema = z.object({
   installId: z.uuid(),
-  language: z.enum(["system", ...languageSchema.options]),
+  language: languagePreferenceSchema,
   preferredUnit: measurementUnitSchema,
   allowsOnlineDictation: z.boolean(),
   lastBackupAt: timestampSchema.nullable(),
@@ -25,6 +27,8 @@ export interface PreferencesState {
   preferences: Preferences;
   load: () => Promise<void>;
   updatePreferences: (patch: Partial<Preferences>) => Promise<void>;
+  /** Generates a new install ID and keeps only the language and the unit. */
+  resetPreferences: () => Promise<void>;
 }
 
 function createDefaultPreferences(systemSettings: SystemSettings): Preferences {
@@ -38,6 +42,20 @@ function createDefaultPreferences(systemSettings: SystemSettings): Preferences {
   };
 }
 
+/** Drops each invalid field by itself, so that it does not also reset the others. */
+function parseValidPreferences(json: string): Partial<Preferences> {
+  try {
+    const fields = z.looseObject({}).parse(JSON.parse(json));
+    return Object.fromEntries(
+      Object.entries(preferencesSchema.shape)
+        .filter(([name, schema]) => schema.safeParse(fields[name]).success)
+        .map(([name]) => [name, fields[name]])
+    );
+  } catch {
+    return {};
+  }
+}
+
 export function createPreferencesStore({
   storage,
   systemSettings,
@@ -48,8 +66,10 @@ export function createPreferencesStore({
 
     async load() {
       const json = await storage.getItem(PREFERENCES_KEY);
-      if (json === null) await get().updatePreferences(createDefaultPreferences(systemSettings));
-      else set({ preferences: preferencesSchema.parse(JSON.parse(json)) });
+      const preferences = { ...get().preferences, ...parseValidPreferences(json ?? "{}") };
+      set({ preferences });
+      // Storing the defaults keeps a new install ID the same at the next launch.
+      if (JSON.stringify(preferences) !== json) await get().updatePreferences(preferences);
     },
 
     updatePreferences: (patch) =>
@@ -58,5 +78,11 @@ export function createPreferencesStore({
         await storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
         set({ preferences });
       }),
+
+    resetPreferences() {
+      const { language, preferredUnit } = get().preferences;
+      const defaults = createDefaultPreferences(systemSettings);
+      return get().updatePreferences({ ...defaults, language, preferredUnit });
+    },
   }));
 }

@@ -29,9 +29,17 @@ export function createMemoryFileSystem(
     documentDirectoryUri: "file:///documents/",
     cacheDirectoryUri: "file:///cache/",
     readBytes: async (uri) => new Uint8Array(await getContent(uri).arrayBuffer()),
+    readLeadingBytes: async (uri, byteCount) =>
+      new Uint8Array(await getContent(uri).slice(0, byteCount).arrayBuffer()),
+    readText: async (uri) => getContent(uri).text(),
     writeFile: (uri, content) => setContent(uri, new Blob([content.slice()])),
     copyFile: async (sourceUri, destinationUri) =>
       setContent(destinationUri, getContent(sourceUri)),
+    async moveFile(sourceUri, destinationUri) {
+      if (files.has(destinationUri)) throw new Error(`file ${destinationUri} already exists`);
+      await setContent(destinationUri, getContent(sourceUri));
+      await setContent(sourceUri, null);
+    },
     getFileSize: async (uri) => files.get(uri)?.size ?? null,
     deleteFile: (uri) => setContent(uri, null),
     async listDirectory(directoryUri) {
@@ -42,9 +50,12 @@ export function createMemoryFileSystem(
       }
       return [...entries.values()];
     },
+    listFilesRecursively: async (directoryUri) =>
+      listUris(directoryUri).map((uri) => ({ uri, name: uri.slice(uri.lastIndexOf("/") + 1) })),
     async deleteDirectory(directoryUri) {
       await Promise.all(listUris(directoryUri).map((uri) => setContent(uri, null)));
     },
+    clearLibraryCaches: async () => {},
     getAvailableBytes: async () => Number.MAX_SAFE_INTEGER,
     createFormPart: getContent,
   };

@@ -5,6 +5,8 @@ import type { EntityType, JournalRecord } from "@/domain/journal";
 import { CHUNK_KEY_PREFIX } from "./storageKeys";
 
 const TARGET_CHUNK_BYTES = 64 * 1024;
+/** The slack above the target keeps each small edit of a full chunk from splitting off a tiny one. */
+const SPLIT_THRESHOLD_BYTES = 96 * 1024;
 /** Android writes a value above about 2 MB and then cannot read it. */
 const MAX_RECORD_BYTES = 1024 * 1024;
 
@@ -16,8 +18,8 @@ export interface Chunk {
 }
 
 /**
- * Returns one entity type's chunks with oldRecords removed and newRecords appended. Records keep
- * their order, and a chunk whose content is unchanged keeps its key.
+ * Returns one entity type's chunks with oldRecords replaced by newRecords, which keep their order.
+ * A chunk whose content is unchanged keeps its key.
  */
 export function replaceChunkRecords(
   entityType: EntityType,
@@ -26,29 +28,51 @@ export function replaceChunkRecords(
   newRecords: readonly JournalRecord[]
 ): Chunk[] {
   if (chunks.length === 0) return packChunks(entityType, newRecords);
-  const removedRecords = new Set(oldRecords);
+  const { replacements, appendedRecords } = diffRecords(oldRecords, newRecords);
+  const replacedRecords = [...replacements.keys()];
   return chunks.flatMap((chunk) => {
-    const appendedRecords = chunk === chunks.at(-1) ? newRecords : [];
-    const hasRemovedRecord = oldRecords.some((record) => chunk.records.has(record));
-    if (!hasRemovedRecord && appendedRecords.length === 0) return chunk;
-    const retainedRecords = [...chunk.records].filter((record) => !removedRecords.has(record));
-    return packChunks(entityType, [...retainedRecords, ...appendedRecords]);
+    const addedRecords = chunk === chunks.at(-1) ? appendedRecords : [];
+    const hasReplacedRecord = replacedRecords.some((record) => chunk.records.has(record));
+    if (!hasReplacedRecord && addedRecords.length === 0) return chunk;
+    const records = [...chunk.records].flatMap((record) => replacements.get(record) ?? record);
+    return packChunks(entityType, [...records, ...addedRecords]);
   });
 }
 
+interface RecordDiff {
+  /** What takes the position of a stored record: its edited version, or nothing. */
+  replacements: Map<JournalRecord, JournalRecord[]>;
+  appendedRecords: JournalRecord[];
+}
+
+/** An edited record keeps its position. A record that changed position is removed and appended. */
+function diffRecords(
+  oldRecords: readonly JournalRecord[],
+  newRecords: readonly JournalRecord[]
+): RecordDiff {
+  const replacements = new Map<JournalRecord, JournalRecord[]>();
+  let matchCount = 0;
+  for (const oldRecord of oldRecords) {
+    const newRecord = newRecords[matchCount];
+    if (newRecord?.id === oldRecord.id) {
+      matchCount += 1;
+      if (newRecord !== oldRecord) replacements.set(oldRecord, [newRecord]);
+    } else {
+      replacements.set(oldRecord, []);
+    }
+  }
+  return { replacements, appendedRecords: newRecords.slice(matchCount) };
+}
+
 function packChunks(entityType: EntityType, records: readonly JournalRecord[]): Chunk[] {
-  const encoder = new TextEncoder();
+  const entries = records.map((record) => ({ record, recordBytes: measureRecord(record) }));
+  const totalBytes = entries.reduce((sum, entry) => sum + entry.recordBytes, 0);
+  const maxGroupBytes = totalBytes > SPLIT_THRESHOLD_BYTES ? TARGET_CHUNK_BYTES : totalBytes;
   const groups: JournalRecord[][] = [];
   let groupBytes = 0;
-  for (const record of records) {
-    const recordBytes = encoder.encode(JSON.stringify(record)).length;
-    if (recordBytes > MAX_RECORD_BYTES) {
-      throw new Error(
-        `record ${record.id} of ${recordBytes} bytes exceeds MAX_RECORD_BYTES ${MAX_RECORD_BYTES}`
-      );
-    }
+  for (const { record, recordBytes } of entries) {
     const group = groups.at(-1);
-    if (group && groupBytes + recordBytes <= TARGET_CHUNK_BYTES) {
+    if (group && groupBytes + recordBytes <= maxGroupBytes) {
       group.push(record);
       groupBytes += recordBytes;
     } else {
@@ -61,4 +85,14 @@ function packChunks(entityType: EntityType, records: readonly JournalRecord[]): 
     entityType,
     records: new Set(group),
   }));
+}
+
+function measureRecord(record: JournalRecord): number {
+  const recordBytes = new TextEncoder().encode(JSON.stringify(record)).length;
+  if (recordBytes > MAX_RECORD_BYTES) {
+    throw new Error(
+      `record ${record.id} of ${recordBytes} bytes exceeds MAX_RECORD_BYTES ${MAX_RECORD_BYTES}`
+    );
+  }
+  return recordBytes;
 }

@@ -6,6 +6,12 @@ import type { KeyValueStorage } from "@/services/keyValueStorage";
 import type { Chunk } from "./chunks";
 import { MANIFEST_KEY } from "./storageKeys";
 
+/**
+ * AsyncStorage on iOS replaces a value atomically only while it stays above 1,024 characters. When
+ * a value shrinks below that, the old file is deleted before the new value is written.
+ */
+const MIN_MANIFEST_LENGTH = 1025;
+
 const versionSchema = z.object({ formatVersion: z.int().min(1) });
 const manifestSchema = versionSchema.extend({
   chunks: z.array(z.object({ key: z.string(), entityType: z.enum(ENTITY_TYPES) })),
@@ -34,5 +40,5 @@ export function writeManifest(storage: KeyValueStorage, chunks: readonly Chunk[]
     formatVersion: FORMAT_VERSION,
     chunks: chunks.map(({ key, entityType }) => ({ key, entityType })),
   };
-  return storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
+  return storage.setItem(MANIFEST_KEY, JSON.stringify(manifest).padEnd(MIN_MANIFEST_LENGTH));
 }

@@ -1,5 +1,3 @@
-import { shallow } from "zustand/shallow";
-
 import { listIntegrityErrors } from "@/domain/integrity";
 import {
   ENTITY_TYPES,
@@ -16,6 +14,8 @@ import { attemptCleanup } from "./cleanup";
 import type { StoredJournal } from "./loadJournal";
 import { writeManifest } from "./manifest";
 
+const EMPTY_STORED_JOURNAL: StoredJournal = { journal: new Map(), chunks: [] };
+
 /**
  * Writes the changed chunks under new keys, then the manifest, then removes the superseded keys.
  * A crash at any point leaves either `previous` or `journal` in storage.
@@ -25,20 +25,49 @@ export async function saveJournal(
   previous: StoredJournal | null,
   journal: Journal
 ): Promise<StoredJournal> {
-  const base: StoredJournal = previous ?? { journal: new Map(), chunks: [] };
+  const base = previous ?? EMPTY_STORED_JOURNAL;
   const chunks = planChunks(base, journal);
-  const newChunks = chunks.filter((chunk) => !base.chunks.includes(chunk));
-  const supersededChunks = base.chunks.filter((chunk) => !chunks.includes(chunk));
 
   // An empty manifest precedes the first chunk, so chunks without a manifest always mean damage.
   if (!previous) await writeManifest(storage, []);
-  for (const chunk of newChunks)
-    await storage.setItem(chunk.key, JSON.stringify([...chunk.records]));
-  await writeManifest(storage, chunks);
-  if (supersededChunks.length > 0) {
-    await attemptCleanup(() => storage.multiRemove(supersededChunks.map((chunk) => chunk.key)));
+  await writeChunks(storage, subtractChunks(chunks, base.chunks));
+  try {
+    await writeManifest(storage, chunks);
+  } catch (error) {
+    // iOS caches a value that it failed to write, and would return it to the next load.
+    await Promise.allSettled([writeManifest(storage, base.chunks)]);
+    throw error;
   }
+  await removeChunks(storage, subtractChunks(base.chunks, chunks));
   return { journal, chunks };
+}
+
+/** Saves `journal` over an unreadable one, whose chunks the next load removes. */
+export async function overwriteJournal(storage: KeyValueStorage, journal: Journal): Promise<void> {
+  const chunks = planChunks(EMPTY_STORED_JOURNAL, journal);
+  await writeChunks(storage, chunks);
+  await writeManifest(storage, chunks);
+}
+
+async function writeChunks(storage: KeyValueStorage, chunks: readonly Chunk[]): Promise<void> {
+  try {
+    for (const chunk of chunks)
+      await storage.setItem(chunk.key, JSON.stringify([...chunk.records]));
+  } catch (error) {
+    // On a full disk, the chunks already written would make every later save fail too.
+    await removeChunks(storage, chunks);
+    throw error;
+  }
+}
+
+async function removeChunks(storage: KeyValueStorage, chunks: readonly Chunk[]): Promise<void> {
+  if (chunks.length > 0)
+    await attemptCleanup(() => storage.multiRemove(chunks.map((chunk) => chunk.key)));
+}
+
+function subtractChunks(chunks: readonly Chunk[], otherChunks: readonly Chunk[]): Chunk[] {
+  const excludedChunks = new Set(otherChunks);
+  return chunks.filter((chunk) => !excludedChunks.has(chunk));
 }
 
 function planChunks(previous: StoredJournal, journal: Journal): Chunk[] {
@@ -50,8 +79,7 @@ function planChunks(previous: StoredJournal, journal: Journal): Chunk[] {
     const oldRecords = oldProjects.flatMap((records) => listRecords(records, entityType));
     const newRecords = newProjects.flatMap((records) => listRecords(records, entityType));
     const chunks = previous.chunks.filter((chunk) => chunk.entityType === entityType);
-    const isUnchanged = shallow(oldRecords, newRecords);
-    return isUnchanged ? chunks : replaceChunkRecords(entityType, chunks, oldRecords, newRecords);
+    return replaceChunkRecords(entityType, chunks, oldRecords, newRecords);
   });
 }
 
