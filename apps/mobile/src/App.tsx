@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 
 import { ColorSchemeContext, ToastProvider, useSystemColorScheme } from "@/design-system";
 import { LaunchGate } from "@/features/launch/components/LaunchGate";
+import { RootErrorBoundary } from "@/features/launch/components/RootErrorBoundary";
 import { getSystemLanguage } from "@/i18n/createI18n";
 import { LanguageProvider } from "@/i18n/LanguageProvider";
 import { RootNavigator } from "@/navigation/RootNavigator";
@@ -40,9 +41,11 @@ export function App({ services }: { services: DeviceServices }): ReactElement {
                   <KeyboardProvider>
                     <ToastProvider>
                       <StatusBar style="auto" />
-                      <LaunchGate>
-                        <RootNavigator />
-                      </LaunchGate>
+                      <RootErrorBoundary>
+                        <LaunchGate>
+                          <RootNavigator />
+                        </LaunchGate>
+                      </RootErrorBoundary>
                     </ToastProvider>
                   </KeyboardProvider>
                 </SafeAreaProvider>

@@ -8,5 +8,20 @@ export const launch = {
       title: "Update Basteline to continue",
       message: "This journal was saved by a newer version of the app. It is safe and unchanged.",
     },
+    deletionPending: {
+      title: "Deletion is not finished",
+      message: "Some data could not be removed yet. Try again, or restart the phone first.",
+    },
+    otherOptions: "Other options",
+    back: "Back",
+    shareRawData: "Share the raw data",
+    shareRawDataHint: "Your records as they are stored, for repair. No photos.",
+    restoreHint: "What is here now is set aside, not deleted",
+  },
+  loading: "Please wait",
+  crash: {
+    title: "Something went wrong",
+    message: "Everything you saved is safe. Restart Basteline to carry on.",
+    restart: "Restart",
   },
 } as const;

@@ -11,5 +11,20 @@ export const launch: Translation<typeof english> = {
       title: "请更新 Basteline",
       message: "这些记录由更新版本的应用保存，目前完好无损。",
     },
+    deletionPending: {
+      title: "删除尚未完成",
+      message: "还有部分数据未能删除。请重试，或先重启手机。",
+    },
+    otherOptions: "其他办法",
+    back: "返回",
+    shareRawData: "分享原始数据",
+    shareRawDataHint: "按存储原样导出记录以便修复，不含照片",
+    restoreHint: "现有内容会另行保留，不会删除",
+  },
+  loading: "请稍候",
+  crash: {
+    title: "出了点问题",
+    message: "已保存的内容都还在。重启 Basteline 即可继续。",
+    restart: "重启",
   },
 };

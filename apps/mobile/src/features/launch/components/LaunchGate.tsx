@@ -1,16 +1,21 @@
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
 
-import { fontAssets } from "@/design-system";
+import { fontAssets, useTheme } from "@/design-system";
 import { useServices } from "@/services/DeviceServices";
 import { useJournalStore, useStores } from "@/stores/AppStores";
 import { loadStores } from "@/stores/loadStores";
 
+import { LaunchLayout } from "./LaunchLayout";
 import { RecoveryScreen } from "../screens/RecoveryScreen";
 
 /** Keeps the splash screen up until the fonts and the stores have loaded. */
 export function LaunchGate({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
   const services = useServices();
   const stores = useStores();
   const status = useJournalStore((state) => state.status);
@@ -26,8 +31,15 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
     if (isLoaded) hideSplashScreen();
   }, [isLoaded]);
 
-  if (!isLoaded || status === "loading") return null;
+  // The splash screen covers this at launch, but not during a retry or Delete all.
+  if (!isLoaded || status === "loading") {
+    return (
+      <LaunchLayout>
+        <ActivityIndicator size="large" color={colors.primary} aria-label={t("launch.loading")} />
+      </LaunchLayout>
+    );
+  }
   if (status !== "ready")
-    return <RecoveryScreen reason={status} onRetry={() => setAreStoresLoaded(false)} />;
+    return <RecoveryScreen status={status} onReload={() => setAreStoresLoaded(false)} />;
   return children;
 }

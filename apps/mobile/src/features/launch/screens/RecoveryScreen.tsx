@@ -1,30 +1,70 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SafeAreaView } from "react-native-safe-area-context";
 
-import { Button, createStyles, EmptyState, Screen } from "@/design-system";
+import { Button, EmptyState, Screen } from "@/design-system";
+import { DeleteAllForm } from "@/shared/backup/DeleteAllForm";
+import { RestoreView } from "@/shared/backup/RestoreView";
+import { useRestore } from "@/shared/backup/useRestore";
+import type { RecoveryStatus } from "@/stores/journalStore";
+
+import { LaunchLayout } from "../components/LaunchLayout";
+import { RecoveryHeader } from "../components/RecoveryHeader";
+import { RecoveryOptions } from "../components/RecoveryOptions";
 
 interface RecoveryScreenProps {
-  reason: "unreadable" | "newerFormat";
-  onRetry: () => void;
+  status: RecoveryStatus;
+  /** Loads the stores again. */
+  onReload: () => void;
 }
 
-export function RecoveryScreen({ reason, onRetry }: RecoveryScreenProps): ReactElement {
+export function RecoveryScreen({ status, onReload }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const [page, setPage] = useState<"overview" | "restore" | "deleteAll">("overview");
+  const showOverview = (): void => setPage("overview");
   return (
-    <SafeAreaView edges={["top"]} style={styles.screen}>
-      <Screen actions={<Button grow label={t("common.retry")} onPress={onRetry} />}>
-        <EmptyState
-          icon="journal-outline"
-          title={t(`launch.recovery.${reason}.title`)}
-          message={t(`launch.recovery.${reason}.message`)}
-        />
-      </Screen>
-    </SafeAreaView>
+    <LaunchLayout>
+      {page === "overview" && (
+        <Screen actions={<Button grow label={t("common.retry")} onPress={onReload} />}>
+          <EmptyState
+            icon="journal-outline"
+            title={t(`launch.recovery.${status}.title`)}
+            message={t(`launch.recovery.${status}.message`)}
+          />
+          {status !== "deletionPending" && (
+            <RecoveryOptions
+              onRestore={() => setPage("restore")}
+              onDeleteAll={() => setPage("deleteAll")}
+            />
+          )}
+        </Screen>
+      )}
+      {page === "restore" && <RestorePage onBack={showOverview} onRestored={onReload} />}
+      {page === "deleteAll" && (
+        <>
+          <RecoveryHeader title={t("backup.deleteAll.title")} onBack={showOverview} />
+          <DeleteAllForm />
+        </>
+      )}
+    </LaunchLayout>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-}));
+interface RestorePageProps {
+  onBack: () => void;
+  onRestored: () => void;
+}
+
+function RestorePage({ onBack, onRestored }: RestorePageProps): ReactElement {
+  const { t } = useTranslation();
+  const flow = useRestore(onRestored);
+  return (
+    <>
+      <RecoveryHeader
+        title={t("backup.restore.title")}
+        isBackDisabled={flow.isBusy}
+        onBack={onBack}
+      />
+      <RestoreView flow={flow} />
+    </>
+  );
+}
