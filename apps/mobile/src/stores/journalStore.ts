@@ -27,6 +27,8 @@ export type ProjectUpdate = (records: ProjectRecords, context: ActionContext) =>
 export interface JournalState {
   status: JournalStatus;
   journal: Journal;
+  /** How often Delete all has run in this process. */
+  deletionCount: number;
   /** Whether a manifest has been loaded or saved. */
   hasManifest: () => boolean;
   load: () => Promise<void>;
@@ -51,6 +53,7 @@ export function createJournalStore({
   return createStore<JournalState>((set, get) => ({
     status: "loading",
     journal: new Map(),
+    deletionCount: 0,
     hasManifest: () => storedJournal !== null,
 
     load: () =>
@@ -104,7 +107,7 @@ export function createJournalStore({
     beginDeletion: () =>
       enqueueTask(async () => {
         await storage.setItem(PENDING_DELETION_KEY, clock.now().toISOString());
-        set({ status: "loading", journal: new Map() });
+        set({ status: "loading", journal: new Map(), deletionCount: get().deletionCount + 1 });
       }),
   }));
 }

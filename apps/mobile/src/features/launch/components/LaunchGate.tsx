@@ -1,6 +1,6 @@
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
+import { Fragment, useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
@@ -19,6 +19,7 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const stores = useStores();
   const status = useJournalStore((state) => state.status);
+  const deletionCount = useJournalStore((state) => state.deletionCount);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const [areStoresLoaded, setAreStoresLoaded] = useState(false);
   const isLoaded = areStoresLoaded && (areFontsLoaded || fontError !== null);
@@ -41,5 +42,6 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   }
   if (status !== "ready")
     return <RecoveryScreen status={status} onReload={() => setAreStoresLoaded(false)} />;
-  return children;
+  // The key discards the navigation stack and all screen state after Delete all.
+  return <Fragment key={deletionCount}>{children}</Fragment>;
 }
