@@ -63,6 +63,7 @@ test("backup, Delete all and restore", async ({ app, page, t, captureState }) =>
   const download = page.waitForEvent("download");
   await app.pressButton(t("backup.create.start"));
   const backupPath = await (await download).path();
+  await app.getText(t("backup.create.done")).waitFor();
   await app.getText(t("backup.create.done")).waitFor({ state: "hidden" });
 
   await page.evaluate(() => (window.preview!.services.fileSystem.getAvailableBytes = async () => 0));
@@ -92,16 +93,15 @@ test("backup, Delete all and restore", async ({ app, page, t, captureState }) =>
 
 test("restore previews", async ({ app, t, captureState }) => {
   const projects = buildFullProjects(60);
-  const chooseAnother = t("backup.restore.chooseAnother");
   await app.launchApp([longNameProject]);
   await app.pressButton(t("projects.settings"));
   await app.pressText(t("backup.restore.title"));
 
   await app.chooseFiles(t("backup.restore.chooseFile"), createExportFile([...projects, longNameProject]));
   await captureState("restore-preview");
-  await app.chooseFiles(chooseAnother, createExportFile([longNameProject]));
+  await app.chooseFiles(t("backup.restore.changeFile"), createExportFile([longNameProject]));
   await captureState("restore-nothing-new");
-  await app.chooseFiles(chooseAnother, createExportFile([{ ...projects[0], fittings: [] }]));
+  await app.chooseFiles(t("backup.restore.chooseAnother"), createExportFile([{ ...projects[0], fittings: [] }]));
   await captureState("restore-bad-file");
 });
 

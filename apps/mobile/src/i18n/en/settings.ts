@@ -4,10 +4,10 @@ export const settings = {
   quota: {
     section: "AI reviews",
     remaining: "{{remaining}} of {{limit}} left today",
-    reset: "Resets at {{time}}. Reviews and comparisons share the limit.",
+    reset: "Resets at {{time}} · Comparisons count too",
     loading: "Checking today’s reviews…",
     unknownTitle: "Count not available",
-    unknownMessage: "The review service could not be reached. Your journal works without it.",
+    unknownMessage: "No connection to the review service.",
   },
   preferences: {
     section: "Preferences",

@@ -9,7 +9,7 @@ export const launch: Translation<typeof english> = {
     },
     newerFormat: {
       title: "请更新 Basteline",
-      message: "这些记录由更新版本的应用保存，目前完好无损。",
+      message: "这些记录由新版应用保存，目前完好。",
     },
     deletionPending: {
       title: "删除尚未完成",
@@ -24,7 +24,7 @@ export const launch: Translation<typeof english> = {
   loading: "请稍候",
   crash: {
     title: "出了点问题",
-    message: "已保存的内容都还在。重启 Basteline 即可继续。",
+    message: "已保存的内容都还在，重启即可继续。",
     restart: "重启",
   },
 };

@@ -7,10 +7,10 @@ export const settings: Translation<typeof english> = {
   quota: {
     section: "AI 点评",
     remaining: "今天还剩 {{remaining}}/{{limit}} 次",
-    reset: "{{time}} 重置。点评和对比共用这些次数。",
+    reset: "{{time}} 重置 · 对比也计入次数",
     loading: "正在查询今天的次数…",
     unknownTitle: "暂时查不到次数",
-    unknownMessage: "无法连接点评服务，试衣记录仍可正常使用。",
+    unknownMessage: "无法连接点评服务。",
   },
   preferences: {
     section: "偏好",
@@ -40,7 +40,7 @@ export const settings: Translation<typeof english> = {
   notice: {
     title: "AI 数据说明",
     hint: "发送哪些内容，谁会保留什么",
-    headline: "点“发送”之前，AI 收不到任何内容",
+    headline: "点了“发送”，AI 才会收到",
     summary: "无需账号。试衣记录保存在这部手机上，不在我们的服务器上。",
     sent: {
       title: "发送哪些内容",

@@ -6,6 +6,7 @@ import { BackupError } from "@/domain/backupError";
 import { isEmptyPlan } from "@/domain/restorePlan";
 
 import { formatBackupError } from "./formatBackupError";
+import { JournalIllustration } from "./JournalIllustration";
 import { RestorePreview } from "./RestorePreview";
 import { TransferProgress } from "./TransferProgress";
 import type { RestoreFlow } from "./useRestore";
@@ -27,7 +28,7 @@ export function RestoreView({ flow }: { flow: RestoreFlow }): ReactElement {
     <Screen actions={<RestoreActions {...flow} />}>
       {(state.status === "idle" || state.status === "reading") && (
         <EmptyState
-          icon="archive-outline"
+          illustration={<JournalIllustration />}
           title={t("backup.restore.headline")}
           message={t("backup.restore.message")}
         />
@@ -49,9 +50,7 @@ function RestoreActions({ state, percent, chooseFile, confirmRestore }: RestoreF
   return (
     <>
       <Button
-        grow
-        variant="secondary"
-        label={t("backup.restore.chooseAnother")}
+        variant="secondary" label={t("backup.restore.changeFile")}
         onPress={chooseFile}
       />
       <Button

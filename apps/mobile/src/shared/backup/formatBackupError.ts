@@ -15,5 +15,5 @@ export function formatBackupError(t: TFunction, error: BackupError): string {
 /** Rounds up, so that freeing the stated size is enough. */
 function formatSize(byteCount: number): string {
   const megabytes = Math.ceil(byteCount / BYTES_PER_MEGABYTE);
-  return megabytes < 1000 ? `${megabytes} MB` : `${Math.ceil(megabytes / 100) / 10} GB`;
+  return megabytes < 1000 ? `${megabytes}\u00A0MB` : `${Math.ceil(megabytes / 100) / 10}\u00A0GB`;
 }

@@ -50,5 +50,5 @@ export function QuotaSummary(): ReactElement {
 
 const styles = StyleSheet.create({
   // The minimum height keeps the rows below from moving when the count arrives.
-  summary: { minHeight: 112, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  summary: { minHeight: 96, paddingTop: spacing.md, paddingBottom: spacing.lg },
 });

@@ -40,7 +40,8 @@ export function useBackup(): BackupFlow {
     const result = await services.shareSheet.shareFiles([zipUri], "application/zip");
     if (result === "cancelled") return deleteExports(services);
     const lastBackupAt = services.clock.now().toISOString();
-    await preferencesStore.getState().updatePreferences({ lastBackupAt });
+    // The backup has succeeded even if its date cannot be stored.
+    await Promise.allSettled([preferencesStore.getState().updatePreferences({ lastBackupAt })]);
     showToast({ message: t("backup.create.done") });
   }
 

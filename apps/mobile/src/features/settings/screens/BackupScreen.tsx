@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   CheckboxRow,
+  Column,
   EmptyState,
   Icon,
   ListCard,
@@ -16,6 +17,7 @@ import {
 } from "@/design-system";
 import { listJournalPhotos, type Journal } from "@/domain/journal";
 import { JournalCounts } from "@/shared/backup/JournalCounts";
+import { JournalIllustration } from "@/shared/backup/JournalIllustration";
 import { TransferProgress } from "@/shared/backup/TransferProgress";
 import { ScreenHeader } from "@/shared/components/ScreenHeader";
 import { ScreenIntro } from "@/shared/components/ScreenIntro";
@@ -29,7 +31,7 @@ export function BackupScreen(): ReactElement {
   const journal = useJournalStore((state) => state.journal);
   return (
     <>
-      <ScreenHeader title={t("backup.create.title")} />
+      <ScreenHeader title={t("backup.create.screenTitle")} />
       {journal.size > 0 ? (
         <BackupForm journal={journal} />
       ) : (
@@ -60,12 +62,12 @@ function BackupForm({ journal }: { journal: Journal }): ReactElement {
       <Button grow variant="secondary" label={t("common.cancel")} onPress={cancelBackup} />
     </>
   ) : (
-    <Button grow label={t("backup.create.start")} onPress={() => startBackup(includesOriginals)} />
+    <Column fill gap="sm">{errorMessage !== null && <Banner tone="error" message={errorMessage} />}<Button label={t("backup.create.start")} onPress={() => startBackup(includesOriginals)} /></Column>
   );
 
   return (
     <Screen actions={actions}>
-      {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
+      <JournalIllustration />
       <ScreenIntro title={t("backup.create.headline")} message={t("backup.create.message")} />
       <Card>
         <JournalCounts journal={journal} />
