@@ -1,7 +1,10 @@
 import { createSampleJournal } from "../../dev/samples/sampleJournal";
 import { expect, test } from "../support/fixtures";
 
-test("a backup brings back the projects and their photos after Delete all", async ({ app, page }) => {
+test("a backup brings back the projects and their photos after Delete all", async ({
+  app,
+  page,
+}) => {
   const projects = createSampleJournal();
   await app.launchApp(projects);
   await app.pressButton("Settings");
@@ -15,7 +18,9 @@ test("a backup brings back the projects and their photos after Delete all", asyn
   await app.enterText("Type DELETE to confirm", "delete");
   await app.pressButton("Delete everything");
   await app.getText("All data deleted").waitFor();
-  expect(await page.evaluate(() => window.preview!.services.photoFiles.listFileNames())).toEqual([]);
+  expect(await page.evaluate(() => window.preview!.services.photoFiles.listFileNames())).toEqual(
+    []
+  );
 
   await app.pressButton("Restore a backup");
   await app.chooseFiles("Choose a file", backupPath);
@@ -25,5 +30,7 @@ test("a backup brings back the projects and their photos after Delete all", asyn
 
   for (const { project } of projects) await expect(app.getText(project.name)).toBeVisible();
   const cover = page.locator("img[src^=blob]").first();
-  await expect.poll(() => cover.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBe(900);
+  await expect
+    .poll(() => cover.evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBe(900);
 });

@@ -10,7 +10,8 @@ import { buildFullProject, buildFullProjects } from "@test/fullProject";
 import { createSampleJournal } from "../../dev/samples/sampleJournal";
 import { test } from "../support/fixtures";
 
-const LONG_NAME = "Bias-cut silk charmeuse evening gown with cowl back and detachable train, take 2";
+const LONG_NAME =
+  "Bias-cut silk charmeuse evening gown with cowl back and detachable train, take 2";
 const longNameProject = patchProject(buildFullProject(99), { name: LONG_NAME });
 
 function createExportFile(projects: ProjectRecords[]) {
@@ -66,10 +67,14 @@ test("backup, Delete all and restore", async ({ app, page, t, captureState }) =>
   await app.getText(t("backup.create.done")).waitFor();
   await app.getText(t("backup.create.done")).waitFor({ state: "hidden" });
 
-  await page.evaluate(() => (window.preview!.services.fileSystem.getAvailableBytes = async () => 0));
+  await page.evaluate(
+    () => (window.preview!.services.fileSystem.getAvailableBytes = async () => 0)
+  );
   await app.pressButton(t("backup.create.start"));
   await captureState("backup-no-space");
-  await page.evaluate(() => (window.preview!.services.fileSystem.getAvailableBytes = async () => 1e9));
+  await page.evaluate(
+    () => (window.preview!.services.fileSystem.getAvailableBytes = async () => 1e9)
+  );
   await stallFileOperation(page, "copyFile");
   await app.pressButton(t("backup.create.start"));
   await captureState("backup-progress");
@@ -97,11 +102,17 @@ test("restore previews", async ({ app, t, captureState }) => {
   await app.pressButton(t("projects.settings"));
   await app.pressText(t("backup.restore.title"));
 
-  await app.chooseFiles(t("backup.restore.chooseFile"), createExportFile([...projects, longNameProject]));
+  await app.chooseFiles(
+    t("backup.restore.chooseFile"),
+    createExportFile([...projects, longNameProject])
+  );
   await captureState("restore-preview");
   await app.chooseFiles(t("backup.restore.changeFile"), createExportFile([longNameProject]));
   await captureState("restore-nothing-new");
-  await app.chooseFiles(t("backup.restore.chooseAnother"), createExportFile([{ ...projects[0], fittings: [] }]));
+  await app.chooseFiles(
+    t("backup.restore.chooseAnother"),
+    createExportFile([{ ...projects[0], fittings: [] }])
+  );
   await captureState("restore-bad-file");
 });
 

@@ -13,7 +13,8 @@ import {
 } from "./journal";
 import { EXPORT_APP_NAME } from "./journalExport";
 
-const headerSchema = z.object({ app: z.literal(EXPORT_APP_NAME), formatVersion: z.int().min(1) });
+const appSchema = z.object({ app: z.literal(EXPORT_APP_NAME) });
+const versionSchema = z.object({ formatVersion: z.int().min(1) });
 
 /** Parsing drops the derived fields of an issue, since its alterations hold the same facts. */
 const exportSchema = z.object({
@@ -27,6 +28,9 @@ const exportSchema = z.object({
   cards: z.array(RECORD_SCHEMAS.cards),
 });
 
+const offsetTimestampSchema = z.iso.datetime({ offset: true });
+
+const TIMESTAMP_KEYS = ["exportedAt", "createdAt", "updatedAt"];
 const FILE_NAME_PATH = /\.(fileUri|thumbnailUri|originalFileUri)$/;
 
 export interface ParsedExport {
@@ -37,19 +41,16 @@ export interface ParsedExport {
 /** Validates a whole JSON export. Throws a BackupError that names the first fault. */
 export function parseExport(text: string): ParsedExport {
   const json = parseJsonObject(text);
-  const header = headerSchema.safeParse(json);
-  if (!header.success)
-    throw new BackupError("notBackup", `JSON lacks app "${EXPORT_APP_NAME}" or a formatVersion`);
-  if (header.data.formatVersion > FORMAT_VERSION) {
+  if (!appSchema.safeParse(json).success)
+    throw new BackupError("notBackup", `JSON field app is not "${EXPORT_APP_NAME}"`);
+  const { formatVersion } = parseFields(versionSchema, json);
+  if (formatVersion > FORMAT_VERSION)
     throw new BackupError(
       "newerFormat",
-      `formatVersion ${header.data.formatVersion} is newer than ${FORMAT_VERSION}`
+      `formatVersion ${formatVersion} exceeds ${FORMAT_VERSION}`
     );
-  }
 
-  const content = exportSchema.safeParse(json);
-  if (!content.success) throw convertSchemaError(content.error);
-  const { exportedAt, ...documents } = content.data;
+  const { exportedAt, ...documents } = parseFields(exportSchema, json);
   const journal = groupImportedDocuments(documents);
   assertIntegrity(journal);
   return { exportedAt, journal };
@@ -61,16 +62,26 @@ function parseJsonObject(text: string): unknown {
   if (json !== "" && !json.startsWith("{"))
     throw new BackupError("notBackup", "content is not a JSON object in UTF-8");
   try {
-    return JSON.parse(json);
+    return JSON.parse(json, normalizeTimestamp);
   } catch (cause) {
     throw new BackupError("damaged", String(cause), { cause });
   }
 }
 
-function convertSchemaError({ issues: [issue] }: z.ZodError): BackupError {
+/** Scripts rewrite timestamps with a UTC offset, but the journal sorts them as UTC strings. */
+function normalizeTimestamp(key: string, value: unknown): unknown {
+  if (typeof value !== "string" || !TIMESTAMP_KEYS.includes(key)) return value;
+  const timestamp = offsetTimestampSchema.safeParse(value.replace(" ", "T"));
+  return timestamp.success ? new Date(timestamp.data).toISOString() : value;
+}
+
+function parseFields<Fields>(schema: z.ZodType<Fields>, json: unknown): Fields {
+  const result = schema.safeParse(json);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
   const path = issue?.path.join(".") ?? "";
   const isUnsafeName = issue?.code === "invalid_format" && FILE_NAME_PATH.test(path);
-  return new BackupError(
+  throw new BackupError(
     isUnsafeName ? "unsafeFileName" : "invalidRecord",
     `${path}: ${issue?.message}`
   );

@@ -2,7 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Button, Card, Text, TextField, useToast } from "@/design-system";
+import { Banner, Button, Card, TextField, useToast } from "@/design-system";
 import { normalizeSearchText } from "@/domain/searchText";
 import { useServices } from "@/services/DeviceServices";
 import { useJournalStore, useStores } from "@/stores/AppStores";

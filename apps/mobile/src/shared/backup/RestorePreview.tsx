@@ -19,8 +19,8 @@ import { useFormatters } from "@/i18n/LanguageProvider";
 import type { PreparedRestore } from "@/stores/restoreBackup";
 
 import { JournalCounts } from "./JournalCounts";
-import { ScreenIntro } from "../components/ScreenIntro";
 import { LabeledGroup } from "../components/LabeledGroup";
+import { ScreenIntro } from "../components/ScreenIntro";
 
 const INITIAL_NAME_COUNT = 6;
 const NAME_PAGE_SIZE = 100;

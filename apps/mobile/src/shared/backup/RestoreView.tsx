@@ -12,8 +12,9 @@ import { TransferProgress } from "./TransferProgress";
 import type { RestoreFlow } from "./useRestore";
 import { LabeledGroup } from "../components/LabeledGroup";
 
-/** The faults that can be repaired in a text editor, given the field or ID that the error names. */
+/** The faults that can be repaired in a text editor, given the position, field or ID. */
 const REPAIRABLE_ERROR_CODES: readonly BackupError["code"][] = [
+  "damaged",
   "invalidRecord",
   "brokenReference",
   "unsafeFileName",
@@ -49,10 +50,7 @@ function RestoreActions({ state, percent, chooseFile, confirmRestore }: RestoreF
     return <Button grow label={t("backup.restore.chooseAnother")} onPress={chooseFile} />;
   return (
     <>
-      <Button
-        variant="secondary" label={t("backup.restore.changeFile")}
-        onPress={chooseFile}
-      />
+      <Button variant="secondary" label={t("backup.restore.changeFile")} onPress={chooseFile} />
       <Button
         grow
         label={t("backup.restore.confirm")}

@@ -32,6 +32,7 @@ it.each([
   ["CRLF line endings", `${json.replaceAll("\n", "\r\n")}\r\n`],
   ["tab indentation", JSON.stringify(JSON.parse(json), null, "\t")],
   ["no indentation", JSON.stringify(JSON.parse(json))],
+  ["timestamps with a UTC offset", json.replaceAll(NOW, "2027-01-08 15:30:00+05:30")],
   ["a ZIP around it", zipSync({ "basteline-export (1).json": jsonBytes })],
 ])("restores the same journal from an export with %s", async (_name, content) => {
   const instance = await createInstance();
@@ -77,6 +78,7 @@ it.each([
 });
 
 it.each([
+  ['"formatVersion": 1', '"formatVersion": "1"', "invalidRecord", "formatVersion"],
   ['"Project 2"', '""', "invalidRecord", "projects.1.name"],
   ['"id": "fitting-2"', '"id": "other"', "brokenReference", "parent record fitting-2"],
   ['"issueId": "issue-2"', '"issueId": "issue-9"', "brokenReference", "issueId issue-9"],

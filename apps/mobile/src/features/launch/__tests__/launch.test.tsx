@@ -2,7 +2,11 @@ import { screen } from "@testing-library/react-native";
 import { reloadAppAsync } from "expo";
 import { strFromU8 } from "fflate";
 
-import { MANIFEST_KEY, PENDING_DELETION_KEY, PREFERENCES_KEY } from "@/stores/persistence/storageKeys";
+import {
+  MANIFEST_KEY,
+  PENDING_DELETION_KEY,
+  PREFERENCES_KEY,
+} from "@/stores/persistence/storageKeys";
 import { hasQuarantine } from "@/stores/quarantine";
 import { corruptJournal, createBackup, createInstance } from "@test/appInstance";
 import { buildFullProjects } from "@test/fullProject";

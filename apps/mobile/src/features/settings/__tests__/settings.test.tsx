@@ -23,7 +23,8 @@ async function chooseRestoreFile(content, services = createFakeServices()) {
 }
 
 const readPreferences = ({ storage }) => JSON.parse(storage.values.get(PREFERENCES_KEY));
-const backUpProjects = async (count) => createBackup(await createInstance(buildFullProjects(count)));
+const backUpProjects = async (count) =>
+  createBackup(await createInstance(buildFullProjects(count)));
 
 describe("Settings", () => {
   it("shows the remaining quota with its reset time", async () => {
@@ -115,7 +116,9 @@ describe("Back up with photos", () => {
   }
 
   it("leaves out kept originals by default", async () => {
-    expect(await createSharedBackup(await openBackup())).not.toContain("photos/photo-1-original.jpg");
+    expect(await createSharedBackup(await openBackup())).not.toContain(
+      "photos/photo-1-original.jpg"
+    );
   });
 
   it("includes kept originals when they are ticked", async () => {

@@ -62,7 +62,10 @@ function BackupForm({ journal }: { journal: Journal }): ReactElement {
       <Button grow variant="secondary" label={t("common.cancel")} onPress={cancelBackup} />
     </>
   ) : (
-    <Column fill gap="sm">{errorMessage !== null && <Banner tone="error" message={errorMessage} />}<Button label={t("backup.create.start")} onPress={() => startBackup(includesOriginals)} /></Column>
+    <Column fill gap="sm">
+      {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
+      <Button label={t("backup.create.start")} onPress={() => startBackup(includesOriginals)} />
+    </Column>
   );
 
   return (
