@@ -49,7 +49,7 @@ export const compare = {
   },
   ai: {
     request: "AI compare",
-    title: "AI comparison",
+    caveat: "Clues to verify on the garment, not conclusions.",
     pending: "Comparing the two rounds. This can take up to a minute.",
     open: { pending: "See progress", done: "Read the full comparison", failed: "Open to retry" },
   },

@@ -2,9 +2,9 @@ export const finalNotes = {
   title: "Final notes",
   saved: "Final notes saved",
   fitNotes: "Fit notes",
-  fitNotesPlaceholder: "How does it wear? What would you change next time?",
+  fitNotesPlaceholder: "How does it feel to wear?",
   cuttingNotes: "Cutting notes",
-  cuttingNotesPlaceholder: "Layout, grain, seam allowances, how much fabric",
+  cuttingNotesPlaceholder: "Layout, grain, seam allowances",
   wearable: {
     label: "Wearable version",
     none: "None yet",
@@ -31,11 +31,11 @@ export const finalNotes = {
   alsoNoted: "Also noted",
   revertedLater: {
     heading: "Undone since",
-    caption: "Still counted above, because round {{round}} was sewn with these.",
+    caption: "Counted above: round {{round}} was sewn with these.",
   },
   untried: {
     heading: "Not tried on yet",
-    caption: "Not counted, because round {{round}} was sewn without these.",
+    caption: "Not counted: round {{round}} was sewn without these.",
   },
   reverted: { heading: "Undone", caption: "Not counted. Leave these out." },
 } as const;

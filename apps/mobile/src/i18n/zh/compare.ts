@@ -52,7 +52,7 @@ export const compare: Translation<typeof english> = {
   },
   ai: {
     request: "AI 对比",
-    title: "AI 对比",
+    caveat: "这些是需要在衣服上验证的线索，不是结论。",
     pending: "正在对比这两次试衣，最多需要一分钟。",
     open: { pending: "查看进度", done: "查看完整对比", failed: "打开并重试" },
   },

@@ -4,7 +4,7 @@ import type { Translation } from "../Translation";
 export const finalNotes: Translation<typeof english> = {
   title: "定版笔记",
   saved: "定版笔记已保存",
-  fitNotes: "合身笔记",
+  fitNotes: "合体笔记",
   fitNotesPlaceholder: "穿着感觉如何？下次还想改哪里？",
   cuttingNotes: "裁剪笔记",
   cuttingNotesPlaceholder: "排料、布纹方向、缝份、用料",

@@ -5,7 +5,13 @@ import { Column, ListRow, Text } from "@/design-system";
 
 import type { AlterationLine } from "./useAlterationLines";
 
-export function AlterationLineRow({ line }: { line: AlterationLine }): ReactElement {
+interface AlterationLineRowProps {
+  line: AlterationLine;
+  /** Sets the amount apart from those that the user should apply. */
+  isMuted?: boolean;
+}
+
+export function AlterationLineRow({ line, isMuted }: AlterationLineRowProps): ReactElement {
   const { description, amount, qualifier, details, isStruckThrough } = line;
   return (
     <View accessible>
@@ -16,7 +22,7 @@ export function AlterationLineRow({ line }: { line: AlterationLine }): ReactElem
           <Column align="flex-end" style={styles.figure}>
             <Text
               variant="bodyStrong"
-              color={isStruckThrough ? "textTertiary" : "primary"}
+              color={isMuted || isStruckThrough ? "textTertiary" : "primary"}
               align="right"
               style={isStruckThrough && styles.struckThrough}
             >

@@ -39,7 +39,7 @@ export function AiComparisonCard({ records, pair }: PairProps): ReactElement | n
             <Icon name="sparkles-outline" size={18} color="primary" />
           )}
           <Text variant="overline" color="textTertiary">
-            {joinDetails([t("compare.ai.title"), date])}
+            {joinDetails([t("reviews.title.compare"), date])}
           </Text>
         </Row>
         {status === "pending" && <Text color="textSecondary">{t("compare.ai.pending")}</Text>}
@@ -48,7 +48,7 @@ export function AiComparisonCard({ records, pair }: PairProps): ReactElement | n
           <>
             <Text>{summary}</Text>
             <Text variant="caption" color="textTertiary">
-              {t("reviews.result.banner")}
+              {t("compare.ai.caveat")}
             </Text>
           </>
         )}

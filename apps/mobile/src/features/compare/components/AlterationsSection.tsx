@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListCard, Section, Text } from "@/design-system";
 import { compareAlterations } from "@/domain/fittingComparison";
 import { AlterationLineRow } from "@/shared/alterations/AlterationLineRow";
 import { useAlterationLines } from "@/shared/alterations/useAlterationLines";
 
+import { ListSection } from "./ListSection";
 import type { PairProps } from "./PairProps";
 
 export function AlterationsSection({ records, pair }: PairProps): ReactElement {
@@ -21,18 +21,13 @@ export function AlterationsSection({ records, pair }: PairProps): ReactElement {
     })),
   ];
   return (
-    <Section title={t("compare.alterations.title")}>
-      {lines.length === 0 ? (
-        <Text variant="secondary" color="textSecondary">
-          {t("compare.alterations.none")}
-        </Text>
-      ) : (
-        <ListCard>
-          {lines.map((line) => (
-            <AlterationLineRow key={line.id} line={line} />
-          ))}
-        </ListCard>
-      )}
-    </Section>
+    <ListSection
+      title={t("compare.alterations.title")}
+      emptyMessage={t("compare.alterations.none")}
+    >
+      {lines.map((line) => (
+        <AlterationLineRow key={line.id} line={line} />
+      ))}
+    </ListSection>
   );
 }

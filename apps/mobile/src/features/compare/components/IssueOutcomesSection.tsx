@@ -2,13 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Badge, ListCard, ListRow, Section, Text, type IconName, type Tone } from "@/design-system";
+import { Badge, ListRow, type IconName, type Tone } from "@/design-system";
 import { compareIssues, type IssueOutcome } from "@/domain/fittingComparison";
 import { findFollowUpResult } from "@/domain/issueHistory";
 import { findById } from "@/domain/recordList";
 import type { Issue } from "@/domain/schemas/issue";
 import { joinDetails } from "@/i18n/formatters";
 
+import { ListSection } from "./ListSection";
 import type { PairProps } from "./PairProps";
 
 const OUTCOME_BADGES: Record<IssueOutcome, { tone: Tone; icon?: IconName }> = {
@@ -35,29 +36,18 @@ export function IssueOutcomesSection({ records, pair }: PairProps): ReactElement
   }
 
   return (
-    <Section title={t("compare.issues.title")}>
-      {comparedIssues.length === 0 ? (
-        <Text variant="secondary" color="textSecondary">
-          {t("compare.issues.none")}
-        </Text>
-      ) : (
-        <ListCard>
-          {comparedIssues.map(({ issue, outcome }) => (
-            <View key={issue.id} accessible>
-              <ListRow
-                title={issue.title}
-                subtitle={formatHistory(issue)}
-                trailing={
-                  <Badge
-                    {...OUTCOME_BADGES[outcome]}
-                    label={t(`compare.issues.outcome.${outcome}`)}
-                  />
-                }
-              />
-            </View>
-          ))}
-        </ListCard>
-      )}
-    </Section>
+    <ListSection title={t("compare.issues.title")} emptyMessage={t("compare.issues.none")}>
+      {comparedIssues.map(({ issue, outcome }) => (
+        <View key={issue.id} accessible>
+          <ListRow
+            title={issue.title}
+            subtitle={formatHistory(issue)}
+            trailing={
+              <Badge {...OUTCOME_BADGES[outcome]} label={t(`compare.issues.outcome.${outcome}`)} />
+            }
+          />
+        </View>
+      ))}
+    </ListSection>
   );
 }

@@ -114,13 +114,13 @@ Also noted
 - Graded to 16 at the hip
 
 Undone since
-Still counted above, because round 3 was sewn with these.
+Counted above: round 3 was sewn with these.
 - Back waist · Raise about 4 cm
   (Waist · After round 1)
   (Undone in round 3)
 
 Not tried on yet
-Not counted, because round 3 was sewn without these.
+Not counted: round 3 was sewn without these.
 - Deeper pockets
   (After round 3)
 

@@ -57,7 +57,7 @@ export function PatternChangesSection({
           <Text variant="secondary" color="textSecondary">
             {scope}
           </Text>
-          <SummaryCard groups={mainGroups} headingColor="textTertiary" />
+          <SummaryCard groups={mainGroups} />
         </>
       ) : (
         <Card>
@@ -71,7 +71,7 @@ export function PatternChangesSection({
           </Row>
         </Card>
       )}
-      {otherGroups.length > 0 && <SummaryCard groups={otherGroups} headingColor="warning" />}
+      {otherGroups.length > 0 && <SummaryCard groups={otherGroups} isCaveat />}
     </Section>
   );
 }

@@ -1,24 +1,25 @@
 import { Fragment, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Card, Column, spacing, StitchLine, Text, type ColorName } from "@/design-system";
+import { Card, Column, spacing, StitchLine, Text } from "@/design-system";
 import { AlterationLineRow } from "@/shared/alterations/AlterationLineRow";
 
 import type { SummaryGroup } from "../patternSummary";
 
 interface SummaryCardProps {
   groups: readonly SummaryGroup[];
-  headingColor: ColorName;
+  /** Marks groups that qualify the list of changes instead of adding to it. */
+  isCaveat?: boolean;
 }
 
-export function SummaryCard({ groups, headingColor }: SummaryCardProps): ReactElement {
+export function SummaryCard({ groups, isCaveat }: SummaryCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       {groups.map(({ heading, caption, lines, notes }, groupIndex) => (
         <Fragment key={groupIndex}>
           {groupIndex > 0 && <StitchLine />}
           <Column style={styles.group}>
-            <Text variant="overline" color={headingColor} role="heading">
+            <Text variant="overline" color={isCaveat ? "warning" : "textTertiary"} role="heading">
               {heading}
             </Text>
             {caption !== undefined && (
@@ -27,7 +28,7 @@ export function SummaryCard({ groups, headingColor }: SummaryCardProps): ReactEl
               </Text>
             )}
             {lines?.map((line) => (
-              <AlterationLineRow key={line.id} line={line} />
+              <AlterationLineRow key={line.id} line={line} isMuted={isCaveat} />
             ))}
             {notes?.map((note, noteIndex) => (
               <Text

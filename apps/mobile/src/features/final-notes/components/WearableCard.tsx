@@ -76,6 +76,7 @@ export function WearableCard({ records, fitting, onChange }: WearableCardProps):
             size="small"
             label={t(fitting ? "finalNotes.wearable.change" : "finalNotes.wearable.choose")}
             onPress={() => setIsSheetOpen(true)}
+            style={styles.button}
           />
         )}
       </Card>
@@ -100,5 +101,7 @@ const useStyles = createStyles((colors) => ({
   },
   cover: { width: 56, height: 72 },
   emptyCover: { borderRadius: radii.image, backgroundColor: colors.primaryTint },
-  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  // With large text the button wraps to its own line instead of squeezing the round.
+  text: { flex: 1, minWidth: "38%", gap: 2 },
+  button: { marginLeft: "auto" },
 }));

@@ -57,6 +57,23 @@ it("saves words that are still interim", async () => {
   expect(project.finalFitNotes).toBe("Pulls at the back");
 });
 
+it("leaves no fitting draft behind when a result arrives during the save", async () => {
+  await openProject(buildRecords(), services);
+  await pressButton("New fitting");
+  await pressButton("Dictate: Notes");
+  const { emitResult } = recognizer.activeSession;
+  const { multiRemove } = services.storage;
+  jest.spyOn(services.storage, "multiRemove").mockImplementation((keys) => {
+    emitResult({ transcript: "Late words", isFinal: true });
+    return multiRemove(keys);
+  });
+
+  await pressButton("Save");
+  await relaunchApp(services);
+
+  expect(screen.getByRole("button", { name: "New project" })).toBeOnTheScreen();
+});
+
 it("leaves interim words editable after a stop", async () => {
   await startDictation();
   await emitInterimResult("Pulls at the back");
