@@ -4,17 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import {
-  createStyles,
-  Icon,
-  overlayColors,
-  radii,
-  Row,
-  sizes,
-  spacing,
-  Text,
-} from "@/design-system";
+import { createStyles, Icon, overlayColors, radii, Row, sizes, spacing } from "@/design-system";
 import type { Photo } from "@/domain/schemas/photo";
+import { OverlayLabel } from "@/shared/photos/OverlayLabel";
 
 import { ContainedPhoto } from "./ContainedPhoto";
 import type { Side, Sides } from "./SideBySide";
@@ -40,11 +32,10 @@ export function PhotoSlider({ sides, photos, aspectRatio }: PhotoSliderProps): R
   function renderPhoto(side: Side): ReactElement {
     return (
       <ContainedPhoto photo={photos[side]} aspectRatio={aspectRatio}>
-        <View style={[styles.label, { [side]: spacing.sm }]}>
-          <Text variant="captionStrong" style={styles.labelText}>
-            {t("vocabulary.round", { round: sides[side].round })}
-          </Text>
-        </View>
+        <OverlayLabel
+          text={t("vocabulary.round", { round: sides[side].round })}
+          style={[styles.label, { [side]: spacing.sm }]}
+        />
       </ContainedPhoto>
     );
   }
@@ -96,13 +87,5 @@ const useStyles = createStyles((colors) => ({
     borderColor: overlayColors.foreground,
     backgroundColor: colors.primary,
   },
-  label: {
-    position: "absolute",
-    top: spacing.sm,
-    borderRadius: radii.full,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
-    backgroundColor: overlayColors.label,
-  },
-  labelText: { color: overlayColors.foreground },
+  label: { position: "absolute", top: spacing.sm },
 }));

@@ -48,7 +48,7 @@ export function WearableCard({ records, fitting, onChange }: WearableCardProps):
     <>
       <Card style={styles.card}>
         {cover ? (
-          <PhotoImage fileName={cover.thumbnailUri} style={styles.cover} />
+          <PhotoImage isCompact fileName={cover.thumbnailUri} style={styles.cover} />
         ) : (
           <Column align="center" justify="center" style={[styles.cover, styles.emptyCover]}>
             <Icon name="shirt-outline" size={26} color="primary" />
