@@ -108,8 +108,15 @@ function formatChange(change: CardChange, t: TFunction, formatters: Formatters):
     ...EMPTY_ENTRY,
     title: change.description,
     detail: formatters.formatPlacement(change),
-    amount: change.isCancelled ? t("cards.content.cancelled") : formatters.formatAmount(change),
+    amount: formatChangeAmount(change, t, formatters),
   };
+}
+
+function formatChangeAmount(change: CardChange, t: TFunction, formatters: Formatters): string {
+  const { isCancelled, direction, amount } = change;
+  if (isCancelled) return t("cards.content.cancelled");
+  if (direction && amount === null) return t(`cards.content.directionOnly.${direction}`);
+  return formatters.formatAmount(change);
 }
 
 function formatIssue(issue: CardIssue, t: TFunction, formatters: Formatters): CardEntry {
@@ -120,8 +127,8 @@ function formatIssue(issue: CardIssue, t: TFunction, formatters: Formatters): Ca
   const detail = joinDetails([
     formatters.formatBodyArea(area),
     t("cards.content.priority", { priority: t(`vocabulary.priority.${priority}`) }),
-    t(status === "solvedLater" ? "cards.content.solvedLater" : `vocabulary.issueStatus.${status}`),
     followUpResult && t(`vocabulary.followUpResult.${followUpResult}`),
+    t(status === "solvedLater" ? "cards.content.solvedLater" : `vocabulary.issueStatus.${status}`),
   ]);
   return { ...entry, detail, body: collapseBlankLines(description) };
 }

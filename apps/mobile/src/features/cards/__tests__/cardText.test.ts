@@ -77,7 +77,7 @@ Made for Client A
 Dress · Round 1 · 4 Jan 2027
 
 Changes made
-- Full bust adjustment: Add (Bust)
+- Full bust adjustment: Increased (Bust)
 
 Still to solve
 - Drag lines below the bust`);

@@ -91,6 +91,23 @@ it("repeats the heading of a section that continues on the next page", () => {
   expect(secondPage.blocks[0]).toEqual({ type: "heading", title: "Notes", isContinued: true });
 });
 
+it("splits no short section between pages", () => {
+  const entries = ["Dart", "Hem", "Seam"].map((title) => ({ ...EMPTY_ENTRY, title }));
+  fc.assert(
+    fc.property(fc.integer({ min: 30, max: 45 }), (lineCount) => {
+      const notes = {
+        title: "Notes",
+        entries: [{ ...EMPTY_ENTRY, body: "Baste\n".repeat(lineCount) }],
+      };
+
+      const pages = paginateSections([notes, { title: "Changes", entries }]);
+
+      expect(listEntries(pages.slice(-1)).slice(-3)).toEqual(entries);
+    }),
+    PROPERTY_OPTIONS
+  );
+});
+
 it.each(["armhole ", "👩🏽‍🏫", "省，"])("does not break a page inside %j", (run) => {
   const bodies = listEntries(paginateNote(run.repeat(1500))).map((entry) => entry.body);
 

@@ -22,15 +22,22 @@ import {
 import type { ProjectRecords } from "@/domain/journal";
 import { cardSchema } from "@/domain/schemas/card";
 
+import { CardNotices } from "./CardNotices";
 import { SelectionSheet } from "./SelectionSheet";
 
 interface CardOptionsProps {
   records: ProjectRecords;
   draft: CardDraft;
+  cardText: string;
   onChange: (draft: CardDraft) => void;
 }
 
-export function CardOptions({ records, draft, onChange }: CardOptionsProps): ReactElement {
+export function CardOptions({
+  records,
+  draft,
+  cardText,
+  onChange,
+}: CardOptionsProps): ReactElement {
   const { t } = useTranslation();
   const [isSelectionOpen, setIsSelectionOpen] = useState(false);
   const { language, audience, amountDisplay } = cardSchema.shape;
@@ -50,6 +57,7 @@ export function CardOptions({ records, draft, onChange }: CardOptionsProps): Rea
         value={draft.audience}
         onChange={(value) => onChange(changeAudience(records, draft, value))}
       />
+      <CardNotices records={records} settings={draft} cardText={cardText} />
       <ListCard>
         <ListRow
           title={t("cards.selection.title")}

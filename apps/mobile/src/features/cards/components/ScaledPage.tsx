@@ -27,7 +27,7 @@ export function ScaledPage({ page, width }: { page: CardPage; width: number }): 
 const useStyles = createStyles((colors) => ({
   frame: {
     overflow: "hidden",
-    boxShadow: `0 4px 12px ${colors.shadow}, 0 1px 3px ${colors.shadow}`,
+    boxShadow: `0 4px 12px ${colors.shadow}, 0 0 0 1px ${colors.border}`,
   },
   page: { position: "absolute", width: toPoints(PAGE_WIDTH), transformOrigin: "top left" },
 }));

@@ -16,7 +16,6 @@ import { estimateLines, estimateTextHeight, estimateTextWidth } from "./textEsti
 
 const DIVIDER_HEIGHT = BLOCK_GAP + 2;
 const FOOTER_HEIGHT = DIVIDER_HEIGHT + BLOCK_GAP + textStyles.caption.lineHeight;
-const LEGEND_LABEL_WIDTH = CONTENT_WIDTH / 2 - LEGEND_PIN_DIAMETER - 2 * INLINE_GAP;
 
 export const HEADING_HEIGHT = DIVIDER_HEIGHT + BLOCK_GAP + textStyles.overline.lineHeight;
 
@@ -31,12 +30,14 @@ export function estimateEmptyPageHeight(header: CardHeader, isFirstPage: boolean
 }
 
 export function estimatePhotoRowHeight(row: PhotoRow): number {
-  const labelHeights = listLabeledMarkers(row).map(
-    ({ label }) => INLINE_GAP + estimateTextHeight(label, "caption", LEGEND_LABEL_WIDTH)
+  const labelWidth = CONTENT_WIDTH / row.photos.length - LEGEND_PIN_DIAMETER - INLINE_GAP;
+  const legendHeights = row.photos.map((photo) =>
+    listLabeledMarkers(photo).reduce(
+      (sum, { label }) => sum + INLINE_GAP + estimateTextHeight(label, "caption", labelWidth),
+      0
+    )
   );
-  // The legend has two columns.
-  const legendHeight = Math.ceil(labelHeights.length / 2) * Math.max(0, ...labelHeights);
-  return BLOCK_GAP + row.height + legendHeight;
+  return BLOCK_GAP + row.height + Math.max(...legendHeights);
 }
 
 export function estimateBodyLines(entry: CardEntry): string[] {

@@ -14,6 +14,8 @@ import { arrangePhotoRows, type PhotoRow } from "./photoRows";
 
 /** The fewest lines of a text that a page break leaves on either side. */
 const MIN_SPLIT_LINE_COUNT = 3;
+/** A section up to this height moves to the next page as a whole. */
+const MAX_UNSPLIT_SECTION_HEIGHT = FULL_PAGE_HEIGHT / 4;
 
 export type CardBlock =
   | { type: "photos"; row: PhotoRow }
@@ -70,6 +72,8 @@ export function paginateCard({ language, header, photos, sections }: CardDocumen
     addBlock({ type: "photos", row }, height);
   }
   for (const { title, entries } of sections) {
+    const height = entries.reduce((sum, entry) => sum + estimateEntryHeight(entry), HEADING_HEIGHT);
+    if (height <= MAX_UNSPLIT_SECTION_HEIGHT) breakPageFor(height);
     entries.forEach((entry, index) => addEntry(entry, title, index === 0));
   }
   return pages.map((content, index) => ({

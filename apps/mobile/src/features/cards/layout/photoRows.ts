@@ -3,8 +3,8 @@ import type { Marker } from "@/domain/schemas/photo";
 
 import { CONTENT_WIDTH, INLINE_GAP } from "./cardMetrics";
 
-const MAX_ROW_HEIGHT = 228;
-const MAX_SINGLE_PHOTO_HEIGHT = 300;
+const MAX_ROW_HEIGHT = 256;
+const MAX_SINGLE_PHOTO_HEIGHT = 340;
 
 /** Photos side by side at one height, none of them cropped. */
 export interface PhotoRow {
@@ -34,6 +34,6 @@ export function arrangePhotoRows(photos: readonly CardPhoto[]): PhotoRow[] {
   });
 }
 
-export function listLabeledMarkers({ photos }: PhotoRow): Marker[] {
-  return photos.flatMap((photo) => photo.markers).filter((marker) => marker.label.trim() !== "");
+export function listLabeledMarkers({ markers }: CardPhoto): Marker[] {
+  return markers.filter((marker) => marker.label.trim() !== "");
 }

@@ -12,7 +12,6 @@ import { useProjectRecords } from "@/stores/AppStores";
 
 import { createCardOutput } from "../cardOutput";
 import { CardActions } from "../components/CardActions";
-import { CardNotices } from "../components/CardNotices";
 import { CardOptions } from "../components/CardOptions";
 import { CardPreview } from "../components/CardPreview";
 
@@ -41,8 +40,7 @@ function CardBuilder({ records, fittingId, cardId }: CardBuilderProps): ReactEle
       <ScreenHeader title={t("cards.title")} />
       <Screen>
         <CardPreview pages={output.pages} />
-        <CardNotices records={records} settings={draft} cardText={output.text} />
-        <CardOptions records={records} draft={draft} onChange={setDraft} />
+        <CardOptions records={records} draft={draft} cardText={output.text} onChange={setDraft} />
       </Screen>
       <CardActions projectId={records.project.id} settings={draft} output={output} />
     </Column>

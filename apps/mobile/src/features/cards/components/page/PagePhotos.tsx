@@ -9,13 +9,7 @@ import { useServices } from "@/services/DeviceServices";
 
 import { PagePin } from "./PagePin";
 import { PageText } from "./PageText";
-import {
-  CONTENT_WIDTH,
-  INLINE_GAP,
-  LEGEND_PIN_DIAMETER,
-  PIN_DIAMETER,
-  toPoints,
-} from "../../layout/cardMetrics";
+import { INLINE_GAP, LEGEND_PIN_DIAMETER, PIN_DIAMETER, toPoints } from "../../layout/cardMetrics";
 import { getAspectRatio, listLabeledMarkers, type PhotoRow } from "../../layout/photoRows";
 
 export interface PhotoListener {
@@ -40,17 +34,27 @@ export function PagePhotos({
           />
         ))}
       </Row>
-      <Row wrap align="flex-start" justify="space-between">
-        {listLabeledMarkers(row).map((marker) => (
-          <Row key={marker.id} align="flex-start" style={styles.label}>
-            <PagePin number={marker.n} diameter={LEGEND_PIN_DIAMETER} />
-            <PageText variant="caption" color="textSecondary">
-              {marker.label}
-            </PageText>
-          </Row>
+      <Row align="flex-start" style={styles.row}>
+        {row.photos.map((photo) => (
+          <MarkerLegend key={photo.id} photo={photo} />
         ))}
       </Row>
     </View>
+  );
+}
+
+function MarkerLegend({ photo }: { photo: CardPhoto }): ReactElement {
+  return (
+    <Column fill>
+      {listLabeledMarkers(photo).map((marker) => (
+        <Row key={marker.id} align="flex-start" style={styles.label}>
+          <PagePin number={marker.n} diameter={LEGEND_PIN_DIAMETER} />
+          <PageText variant="caption" color="textSecondary">
+            {marker.label}
+          </PageText>
+        </Row>
+      ))}
+    </Column>
   );
 }
 
@@ -118,9 +122,5 @@ const styles = StyleSheet.create({
     // Without clipping, iOS draws the border as a stretched image instead of a layer border.
     overflow: "hidden",
   },
-  label: {
-    width: toPoints((CONTENT_WIDTH - INLINE_GAP) / 2),
-    gap: toPoints(6),
-    marginTop: toPoints(INLINE_GAP),
-  },
+  label: { gap: toPoints(6), marginTop: toPoints(INLINE_GAP) },
 });
