@@ -113,8 +113,10 @@ function formatChange(change: CardChange, t: TFunction, formatters: Formatters):
 }
 
 function formatChangeAmount(change: CardChange, t: TFunction, formatters: Formatters): string {
-  const { isCancelled, direction, amount } = change;
-  if (isCancelled) return t("cards.content.cancelled");
+  const { isCancelled, isApproximate, direction, amount } = change;
+  if (isCancelled) {
+    return t(isApproximate ? "finalNotes.approximatelyCancelled" : "finalNotes.cancelled");
+  }
   if (direction && amount === null) return t(`cards.content.directionOnly.${direction}`);
   return formatters.formatAmount(change);
 }
@@ -136,8 +138,8 @@ function formatIssue(issue: CardIssue, t: TFunction, formatters: Formatters): Ca
 function formatFabric(fabric: CardFabric, t: TFunction): CardEntry {
   const { name, fiber, weight, stretchPct, isUsedInRound } = fabric;
   const stretch = stretchPct
-    ? t("cards.content.stretch", { percent: stretchPct })
-    : stretchPct === 0 && t("cards.content.noStretch");
+    ? t("projects.fabrics.stretchPercent", { percent: stretchPct })
+    : stretchPct === 0 && t("projects.fabrics.noStretch");
   const usage = isUsedInRound && t("cards.content.usedInRound");
   return { ...EMPTY_ENTRY, title: name, detail: joinDetails([fiber, weight, stretch, usage]) };
 }

@@ -120,6 +120,14 @@ it("translates everything but the user's words into Chinese", () => {
 - Hem dips（下摆 · 中优先级 · 不修改）`);
 });
 
+it("shows equal and opposite changes as cancelled", () => {
+  const alterations = (["raise", "lower"] as const).map((direction) =>
+    buildAlteration({ id: direction, description: "Bust dart", direction, amount: 1 })
+  );
+
+  expect(createText({}, { ...dress, alterations })).toContain("- Bust dart: Cancels out");
+});
+
 it("keeps template syntax in the user's text as typed", () => {
   const patternSource = "{{source}} $t(common.save) $& <b>";
   const records = { ...dress, project: buildProject({ patternSource }) };

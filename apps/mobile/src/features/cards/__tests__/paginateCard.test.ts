@@ -4,7 +4,7 @@ import { PixelRatio } from "react-native";
 import { buildPhoto } from "@test/builders";
 
 import { EMPTY_ENTRY, type CardDocument, type CardEntry } from "../cardDocument";
-import { CONTENT_WIDTH, FULL_PAGE_HEIGHT, PAGE_WIDTH, toPoints } from "../layout/cardMetrics";
+import { CONTENT_WIDTH, EXTENDED_PAGE_HEIGHT, PAGE_WIDTH, toPoints } from "../layout/cardMetrics";
 import { paginateCard, type CardPage } from "../layout/paginateCard";
 import { arrangePhotoRows } from "../layout/photoRows";
 
@@ -63,12 +63,12 @@ it("keeps every character, in order", () => {
   );
 });
 
-it("fills no page beyond FULL_PAGE_HEIGHT", () => {
+it("fills no page beyond EXTENDED_PAGE_HEIGHT", () => {
   fc.assert(
     fc.property(sectionsArbitrary, (sections) => {
       const heights = paginateSections(sections).map((page) => page.estimatedHeight);
 
-      expect(Math.max(...heights)).toBeLessThanOrEqual(FULL_PAGE_HEIGHT);
+      expect(Math.max(...heights)).toBeLessThanOrEqual(EXTENDED_PAGE_HEIGHT);
     }),
     PROPERTY_OPTIONS
   );
@@ -89,6 +89,13 @@ it("repeats the heading of a section that continues on the next page", () => {
   const [, secondPage] = paginateNote("Baste the side seam. ".repeat(200));
 
   expect(secondPage.blocks[0]).toEqual({ type: "heading", title: "Notes", isContinued: true });
+});
+
+it.each([
+  [42, 1],
+  [60, 2],
+])("puts a note of %d lines on %d page(s), avoiding a nearly empty one", (lineCount, expected) => {
+  expect(paginateNote("Baste\n".repeat(lineCount))).toHaveLength(expected);
 });
 
 it("splits no short section between pages", () => {

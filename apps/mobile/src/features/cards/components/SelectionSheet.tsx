@@ -17,8 +17,11 @@ import { listAvailableItems, type CardSettings } from "@/domain/cardSettings";
 import { localizeGuideIssue } from "@/domain/fitGuide/guideIssue";
 import type { ProjectRecords } from "@/domain/journal";
 import { findById, toggleItem } from "@/domain/recordList";
+import type { Alteration } from "@/domain/schemas/alteration";
+import type { Issue } from "@/domain/schemas/issue";
 import { joinDetails } from "@/i18n/formatters";
 import { useFormatters } from "@/i18n/LanguageProvider";
+import { useAlterationLines } from "@/shared/alterations/useAlterationLines";
 import { PhotoCheckbox } from "@/shared/photos/PhotoCheckbox";
 
 interface SelectionSheetProps {
@@ -35,13 +38,22 @@ export function SelectionSheet({
   onClose,
 }: SelectionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { language, formatAmount } = useFormatters();
+  const { language } = useFormatters();
+  const { describeAlteration } = useAlterationLines(records.fittings);
   const { issues, alterations, photos } = listAvailableItems(records, settings);
   const { audience, issueIds, alterationIds, photoIds } = settings;
 
-  function formatRound(fittingId: string | null): string {
-    const round = findById(records.fittings, fittingId)?.round;
-    return round ? t("vocabulary.round", { round }) : t("vocabulary.beforeFirstRound");
+  function formatAlterationSubtitle(alteration: Alteration): string {
+    const { amount, qualifier, details } = describeAlteration(alteration);
+    return joinDetails([amount, qualifier, ...details]);
+  }
+
+  function formatIssueSubtitle({ status, fittingId }: Issue): string {
+    const fitting = findById(records.fittings, fittingId);
+    return joinDetails([
+      t(`vocabulary.issueStatus.${status}`),
+      fitting && t("vocabulary.round", { round: fitting.round }),
+    ]);
   }
 
   return (
@@ -54,7 +66,7 @@ export function SelectionSheet({
       >
         <Row wrap gap="sm" align="flex-start">
           {photos.map((photo, index) => (
-            <Column key={photo.id} gap="xs" align="center">
+            <Column key={photo.id} gap="xs" align="flex-start">
               <PhotoCheckbox
                 photo={photo}
                 label={t("photos.photoNumber", { number: index + 1 })}
@@ -81,7 +93,7 @@ export function SelectionSheet({
             <CheckboxRow
               key={alteration.id}
               title={alteration.description}
-              subtitle={joinDetails([formatAmount(alteration), formatRound(alteration.fittingId)])}
+              subtitle={formatAlterationSubtitle(alteration)}
               value={alterationIds.includes(alteration.id)}
               onChange={() => onChange({ alterationIds: toggleItem(alterationIds, alteration.id) })}
             />
@@ -99,10 +111,7 @@ export function SelectionSheet({
             <CheckboxRow
               key={issue.id}
               title={localizeGuideIssue(issue, language).title}
-              subtitle={joinDetails([
-                t(`vocabulary.issueStatus.${issue.status}`),
-                formatRound(issue.fittingId),
-              ])}
+              subtitle={formatIssueSubtitle(issue)}
               value={issueIds.includes(issue.id)}
               onChange={() => onChange({ issueIds: toggleItem(issueIds, issue.id) })}
             />

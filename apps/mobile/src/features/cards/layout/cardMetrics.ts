@@ -6,6 +6,8 @@ export const IMAGE_WIDTH_PX = 1080;
 export const PAGE_WIDTH = 400;
 /** The height at which content moves to the next page. A page grows rather than clip its content. */
 export const FULL_PAGE_HEIGHT = 940;
+/** Replaces FULL_PAGE_HEIGHT when that avoids a nearly empty last page. */
+export const EXTENDED_PAGE_HEIGHT = 1100;
 export const PAGE_PADDING = 30;
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * PAGE_PADDING;
 export const BLOCK_GAP = 12;

@@ -9,13 +9,14 @@ import {
   estimatePhotoRowHeight,
   HEADING_HEIGHT,
 } from "./blockEstimates";
-import { FULL_PAGE_HEIGHT } from "./cardMetrics";
+import { EXTENDED_PAGE_HEIGHT, FULL_PAGE_HEIGHT } from "./cardMetrics";
 import { arrangePhotoRows, type PhotoRow } from "./photoRows";
 
 /** The fewest lines of a text that a page break leaves on either side. */
 const MIN_SPLIT_LINE_COUNT = 3;
 /** A section up to this height moves to the next page as a whole. */
 const MAX_UNSPLIT_SECTION_HEIGHT = FULL_PAGE_HEIGHT / 4;
+const MIN_LAST_PAGE_HEIGHT = FULL_PAGE_HEIGHT / 3;
 
 export type CardBlock =
   | { type: "photos"; row: PhotoRow }
@@ -36,14 +37,24 @@ export interface CardPage {
  * Distributes a document over pages by estimated heights. A page is as tall as its content needs, so
  * a wrong estimate changes the height of an image and never cuts anything off.
  */
-export function paginateCard({ language, header, photos, sections }: CardDocument): CardPage[] {
+export function paginateCard(cardDocument: CardDocument): CardPage[] {
+  const pages = fillPages(cardDocument, FULL_PAGE_HEIGHT);
+  if ((pages.at(-1)?.estimatedHeight ?? 0) >= MIN_LAST_PAGE_HEIGHT) return pages;
+  const extendedPages = fillPages(cardDocument, EXTENDED_PAGE_HEIGHT);
+  return extendedPages.length < pages.length ? extendedPages : pages;
+}
+
+function fillPages(
+  { language, header, photos, sections }: CardDocument,
+  pageHeight: number
+): CardPage[] {
   type PageContent = Pick<CardPage, "blocks" | "estimatedHeight">;
   let page: PageContent = { blocks: [], estimatedHeight: estimateEmptyPageHeight(header, true) };
   const pages = [page];
 
   /** Starts a page if the current one has no room for `height`, and returns whether it did. */
   function breakPageFor(height: number): boolean {
-    if (page.blocks.length === 0 || page.estimatedHeight + height <= FULL_PAGE_HEIGHT) return false;
+    if (page.blocks.length === 0 || page.estimatedHeight + height <= pageHeight) return false;
     page = { blocks: [], estimatedHeight: estimateEmptyPageHeight(header, false) };
     pages.push(page);
     return true;
@@ -61,7 +72,7 @@ export function paginateCard({ language, header, photos, sections }: CardDocumen
     if (isFirstInSection || isOnNewPage) {
       addBlock({ type: "heading", title, isContinued: !isFirstInSection }, HEADING_HEIGHT);
     }
-    const [part, remainder] = splitEntry(entry, FULL_PAGE_HEIGHT - page.estimatedHeight);
+    const [part, remainder] = splitEntry(entry, pageHeight - page.estimatedHeight);
     addBlock({ type: "entry", entry: part }, estimateEntryHeight(part));
     if (remainder) addEntry(remainder, title, false);
   }

@@ -42,7 +42,7 @@ export function PageEntry({ entry }: { entry: CardEntry }): ReactElement {
           </Column>
           {amount !== "" && (
             <PageText variant="bodyStrong" color="primary" align="right" style={styles.amount}>
-              {amount}
+              {attachUnit(amount)}
             </PageText>
           )}
         </Row>
@@ -54,6 +54,11 @@ export function PageEntry({ entry }: { entry: CardEntry }): ReactElement {
       )}
     </View>
   );
+}
+
+/** Keeps a line from wrapping between a number and its fraction or unit. */
+function attachUnit(amount: string): string {
+  return amount.replace(/(\p{N}) /gu, "$1\u00a0");
 }
 
 const styles = StyleSheet.create({
