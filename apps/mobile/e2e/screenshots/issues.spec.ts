@@ -1,0 +1,67 @@
+import { getGuideIssueText } from "@/domain/fitGuide/guideIssue";
+import { buildAlteration, buildFittingChain, buildIssue, buildRecords } from "@test/builders";
+
+import { createSampleDress } from "../../dev/samples/sampleDress";
+import { test } from "../support/fixtures";
+import { openRound, scrollToText } from "./fittingSteps";
+
+test("new issue", async ({ app, t, language, captureState }) => {
+  await openRound(app, t, createSampleDress(), 3);
+  await app.pressButton(t("fittings.detail.addIssue"));
+  await captureState("issue-editor-new");
+
+  await app.enterText(t("issues.title"), "Drag lines below the bust");
+  await app.pressControl("radio", t("vocabulary.issueStatus.fixed"));
+  await app.pressControl("radio", t("vocabulary.unit.in"));
+  await app.pressControl("radio", "⅝");
+  await app.pressButton(t("common.save"));
+  await app.pressButton(t("common.moreDetails"));
+  await scrollToText(app, t("issues.status"));
+  await captureState("issue-editor-fixed-without-change");
+
+  const guideTitle = getGuideIssueText("armholeGape", language)!.title;
+  await app.pressButton(t("issues.guide.open"));
+  await app.page.getByLabel(t("fitGuide.search")).fill(guideTitle);
+  await app.pressText(guideTitle);
+  await app.pressButton(t("fitGuide.entry.addToThisFitting"));
+  await captureState("issue-editor-replace-prompt");
+  await app.pressButton(t("issues.guide.replace"));
+  await captureState("issue-editor-from-guide");
+});
+
+test("issue with a history", async ({ app, t, captureState }) => {
+  await openRound(app, t, createSampleDress(), 2);
+  await app.pressText("Drag lines below the bust");
+  await captureState("issue-editor-filled");
+  await app.getControl("switch", /./).first().click();
+  await scrollToText(app, t("issues.status"));
+  await captureState("issue-editor-changes");
+  await scrollToText(app, t("issues.history.title"));
+  await captureState("issue-editor-history");
+});
+
+test("issue solved without a change", async ({ app, t, captureState }) => {
+  const records = buildRecords({
+    fittings: buildFittingChain(2),
+    issues: [buildIssue()],
+    alterations: [buildAlteration({ direction: "add", amount: 1.5 })],
+  });
+  await openRound(app, t, records, 2);
+  await app.pressControl("radio", t("vocabulary.followUpResult.resolved"));
+  await captureState("fitting-detail-choose-solution");
+  await app.pressButton(t("fittings.detail.otherSolution"));
+  await captureState("issue-editor-solved");
+});
+
+test("alteration editor", async ({ app, t, captureState }) => {
+  await openRound(app, t, createSampleDress(), 2);
+  await app.pressButton(t("fittings.detail.addChange"));
+  await app.pressControl("textbox", t("alterations.description"));
+  await captureState("alteration-editor-new");
+  await app.pressButton(t("common.close"));
+
+  await app.pressText("Full bust adjustment");
+  await captureState("alteration-editor-filled");
+  await app.pressButton(t("alterations.deletion.action"));
+  await captureState("alteration-editor-delete-prompt");
+});
