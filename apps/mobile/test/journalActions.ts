@@ -14,7 +14,7 @@ import { listChainIssues, listEarlierIssues } from "@/domain/issueHistory";
 import { deleteIssues } from "@/domain/issues";
 import type { ProjectRecords } from "@/domain/journal";
 import { deletePhotos, savePhotos } from "@/domain/photos";
-import { acceptSuggestion, addPendingReview, completeReview } from "@/domain/reviews";
+import { acceptSuggestion, addPendingReview, completeReview, deleteReview } from "@/domain/reviews";
 import { fittingDetailsSchema, type Fitting } from "@/domain/schemas/fitting";
 import { followUpResultSchema, issueStatusSchema } from "@/domain/schemas/issue";
 
@@ -125,6 +125,8 @@ export const LINEAR_ACTIONS: Record<string, JournalAction> = {
     });
     return acceptSuggestion(completedRecords, { reviewId: id, suggestionIndex: 0 }, actionContext);
   },
+  deleteReview: (records, _fitting, pickItem) =>
+    deleteReview(records, pickItem(listIds(records.reviews))),
   addCard(records, { id: fittingId }) {
     const card = buildCard({
       id: createId(),

@@ -29,6 +29,13 @@ test("new issue", async ({ app, t, language, captureState }) => {
   await captureState("issue-editor-from-guide");
 });
 
+test("issue from a suggestion", async ({ app, t, captureState }) => {
+  await openRound(app, t, createSampleDress(), 1);
+  await app.pressText(t("reviews.title"));
+  await app.pressButton(new RegExp(`^${t("common.edit")}.*Front neckline stands away`));
+  await captureState("issue-editor-from-suggestion");
+});
+
 test("issue with a history", async ({ app, t, captureState }) => {
   await openRound(app, t, createSampleDress(), 2);
   await app.pressText("Drag lines below the bust");

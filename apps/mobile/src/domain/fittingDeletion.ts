@@ -7,6 +7,7 @@ import { applyIssueStatus, deleteIssues, isIssueUnresolved } from "./issues";
 import type { ProjectRecords } from "./journal";
 import { deletePhotos } from "./photos";
 import { filterByFitting, findById, removeById } from "./recordList";
+import { deleteReview } from "./reviews";
 import type { Alteration } from "./schemas/alteration";
 import type { Fitting } from "./schemas/fitting";
 import type { Issue } from "./schemas/issue";
@@ -81,20 +82,18 @@ function rollBackHistory(records: ProjectRecords, fittingId: string): ProjectRec
 }
 
 function deleteOwnedRecords(records: ProjectRecords, fittingId: string): ProjectRecords {
-  const reviews = records.reviews.filter(
-    (review) => review.fittingId !== fittingId && review.compareFittingId !== fittingId
-  );
   const cards = records.cards.filter((card) => card.fittingId !== fittingId);
-  const issues = records.issues
-    .map((issue) => removeFollowUpResult(issue, fittingId))
-    .map((issue) =>
-      issue.reviewId === null || findById(reviews, issue.reviewId)
-        ? issue
-        : { ...issue, reviewId: null }
-    );
+  const issues = records.issues.map((issue) => removeFollowUpResult(issue, fittingId));
   const issueIds = filterByFitting(issues, fittingId).map((issue) => issue.id);
   const photoIds = filterByFitting(records.photos, fittingId).map((photo) => photo.id);
-  return deletePhotos(deleteIssues({ ...records, reviews, cards, issues }, issueIds), photoIds);
+  const reviewIds = records.reviews
+    .filter((review) => review.fittingId === fittingId || review.compareFittingId === fittingId)
+    .map((review) => review.id);
+  const remainingRecords = deletePhotos(
+    deleteIssues({ ...records, cards, issues }, issueIds),
+    photoIds
+  );
+  return reviewIds.reduce(deleteReview, remainingRecords);
 }
 
 function removeFitting(

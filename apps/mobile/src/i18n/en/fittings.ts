@@ -10,7 +10,7 @@ export const fittings = {
     addFabric: "New fabric…",
     previousChanges: "Changes already recorded in round {{round}}",
     initialChanges: "Changes already recorded",
-    patternChangesPlaceholder: "Anything you changed and have not recorded yet",
+    patternChangesPlaceholder: "Anything not recorded yet",
     notesPlaceholder: "How does it look, feel and move?",
     openIssues_one:
       "{{count}} issue is still open from earlier rounds. You can check it after saving.",
@@ -50,7 +50,7 @@ export const fittings = {
   deletion: {
     title: "Delete round {{round}}?",
     notesOnly: "The round and its notes are deleted for good.",
-    notesAndItems: "The round and its notes are deleted for good, along with {{items}}.",
+    notesAndItems: "Deleted for good: its notes, {{items}}.",
     changesMove_one: "{{count}} change stays and moves to round {{round}}.",
     changesMove_other: "{{count}} changes stay and move to round {{round}}.",
     changesMoveToStart_one: "{{count}} change stays and moves to before round 1.",

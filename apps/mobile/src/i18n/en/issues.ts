@@ -7,7 +7,7 @@ export const issues = {
   area: "Body area",
   customArea: "Your own area",
   description: "Description",
-  descriptionPlaceholder: "Where do the folds point? When does it show?",
+  descriptionPlaceholder: "Where do the folds point?",
   priority: "Priority",
   status: "Status",
   changeRequired: "Say what you changed to mark this as fixed.",

@@ -15,7 +15,7 @@ export const fittings: Translation<typeof english> = {
     initialChanges: "已记录的改动",
     patternChangesPlaceholder: "还有哪些改动没记下来",
     notesPlaceholder: "看起来、穿起来、活动起来怎么样？",
-    openIssues_other: "之前的试衣还有 {{count}} 个问题待解决，保存后可以逐个核对。",
+    openIssues_other: "之前还有 {{count}} 个问题待解决，保存后可逐个核对。",
     draftRestored: "Basteline 在保存前关闭了，草稿已恢复。",
     saved: "试衣已保存",
   },
@@ -49,7 +49,7 @@ export const fittings: Translation<typeof english> = {
   deletion: {
     title: "删除第 {{round}} 次试衣？",
     notesOnly: "这次试衣及其备注将被永久删除。",
-    notesAndItems: "这次试衣及其备注将被永久删除，连同 {{items}}。",
+    notesAndItems: "将永久删除：备注、{{items}}。",
     changesMove_other: "{{count}} 项改动会保留，并移到第 {{round}} 次试衣。",
     changesMoveToStart_other: "{{count}} 项改动会保留，并移到首次试衣前。",
     issuesMove_other: "{{count}} 个问题会保留，并移到第 {{round}} 次试衣。",

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
-import { createStyles, playHaptic, radii, Row, sizes, Text, Touchable } from "@/design-system";
+import { createStyles, playHaptic, radii, sizes, Text, Touchable } from "@/design-system";
 
 import {
   createLengthInput,
@@ -31,7 +31,15 @@ export function FractionKeys({ input, onChange }: FractionKeysProps): ReactEleme
   }
 
   return (
-    <Row wrap role="radiogroup" aria-label={t("alterations.fraction")} style={styles.keys}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t("alterations.fraction")}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.keys}
+      contentContainerStyle={styles.content}
+    >
       {EIGHTHS.map((fraction) => {
         const isSelected = fraction === selectedFraction;
         return (
@@ -50,12 +58,13 @@ export function FractionKeys({ input, onChange }: FractionKeysProps): ReactEleme
           </Touchable>
         );
       })}
-    </Row>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  keys: { marginHorizontal: -KEY_INSET },
+  keys: { flexGrow: 0, marginHorizontal: -KEY_INSET },
+  content: { flexGrow: 1 },
   touchTarget: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,

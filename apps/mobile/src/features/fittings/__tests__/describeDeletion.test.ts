@@ -26,7 +26,7 @@ it("says what goes and what moves when another round follows", () => {
     alterations: [buildAlteration()],
   });
   expect(paragraphs).toEqual([
-    "The round and its notes are deleted for good, along with 2 photos, 1 AI review.",
+    "Deleted for good: its notes, 2 photos, 1 AI review.",
     "1 change stays and moves to before round 1.",
     "1 issue stays and moves to round 2.",
   ]);
@@ -42,7 +42,7 @@ it("says what is rolled back when no round follows", () => {
     ],
   });
   expect(paragraphs).toEqual([
-    "The round and its notes are deleted for good, along with 1 change.",
+    "Deleted for good: its notes, 1 change.",
     "1 change that you undid in this round counts again.",
     "1 earlier issue is open again.",
     "The project will have no wearable round.",

@@ -14,7 +14,7 @@ import { useRecordDeletion } from "@/shared/hooks/useRecordDeletion";
 import { describeDeletion } from "../describeDeletion";
 import type { FittingProps } from "./FittingProps";
 
-/** The round's title and menu, above a line with its date, its fabric and the round it follows. */
+/** The round's title and menu, above a line with its date, its fabric and, for a branch, its origin. */
 export function FittingHeader({ records, fitting }: FittingProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -50,7 +50,9 @@ export function FittingHeader({ records, fitting }: FittingProps): ReactElement 
         {joinDetails([
           formatDate(fitting.date),
           findById(records.project.fabrics, fitting.fabricId)?.name,
-          previousFitting && t("fittings.detail.followsRound", { round: previousFitting.round }),
+          previousFitting &&
+            previousFitting.round !== round - 1 &&
+            t("fittings.detail.followsRound", { round: previousFitting.round }),
         ])}
       </Text>
     </>

@@ -18,7 +18,9 @@ export function RatingCard({ records, fitting }: FittingProps): ReactElement {
   return (
     <ListCard>
       <Row wrap justify="space-between" style={styles.rating}>
-        <Text variant="bodyStrong">{t("common.rating")}</Text>
+        <Text variant="bodyStrong" style={styles.label}>
+          {t("common.rating")}
+        </Text>
         <StarRatingInput
           rating={fitting.rating}
           onChange={(rating) =>
@@ -45,4 +47,5 @@ export function RatingCard({ records, fitting }: FittingProps): ReactElement {
 const styles = StyleSheet.create({
   // Aligns the last star, not its touch target, with the switch.
   rating: { marginRight: -spacing.sm, paddingVertical: 2 },
+  label: { paddingVertical: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, EmptyState, IconButton, Screen } from "@/design-system";
+import { Button, EmptyState, Screen } from "@/design-system";
 import { isFittingEmpty } from "@/domain/fittings";
 import { findById } from "@/domain/recordList";
 import type { ScreenProps } from "@/navigation/types";
@@ -11,6 +11,7 @@ import { PhotoCarousel } from "@/shared/photos/PhotoCarousel";
 import { useProjectRecords } from "@/stores/AppStores";
 
 import { AlterationsSection } from "../components/AlterationsSection";
+import { FittingActions } from "../components/FittingActions";
 import { FittingHeader } from "../components/FittingHeader";
 import { GuidanceCard } from "../components/GuidanceCard";
 import { IssuesSection } from "../components/IssuesSection";
@@ -29,32 +30,7 @@ export function FittingDetailScreen({
 
   const previousFitting = findById(records.fittings, fitting.previousFittingId);
   return (
-    <Screen
-      actions={
-        <>
-          <Button
-            grow
-            icon="sparkles-outline"
-            label={t("fittings.detail.requestReview")}
-            onPress={() => navigation.navigate("ReviewRequest", { projectId, fittingId })}
-          />
-          <Button
-            grow
-            variant="secondary"
-            label={t("fittings.detail.followUp")}
-            onPress={() =>
-              navigation.navigate("FittingEditor", { projectId, previousFittingId: fittingId })
-            }
-          />
-          <IconButton
-            variant="secondary"
-            icon="share-outline"
-            label={t("fittings.detail.makeCard")}
-            onPress={() => navigation.navigate("CardBuilder", { projectId, fittingId })}
-          />
-        </>
-      }
-    >
+    <Screen actions={<FittingActions projectId={projectId} fittingId={fittingId} />}>
       <FittingHeader records={records} fitting={fitting} />
       {isFittingEmpty(records, fitting) && (
         <EmptyState

@@ -7,6 +7,7 @@ import {
   buildIssue,
   buildPhoto,
   buildRecords,
+  buildReview,
 } from "@test/builders";
 import type { FakeServices } from "@test/createFakeServices";
 import { enterText, flushTasks, openFitting, pressButton, pressControl } from "@test/renderApp";
@@ -98,6 +99,30 @@ describe("issue editor", () => {
     await pressControl("radio", "Folds · Photo 1");
 
     expect((await saveAndRead(services)).issues[0].markerId).toBe("marker-1");
+  });
+
+  it("accepts an edited suggestion once on a double tap on Save", async () => {
+    const suggestion = {
+      title: "Hem dips",
+      area: "hem",
+      description: "",
+      confidence: "low",
+      decision: "open",
+    } as const;
+    const reviews = [buildReview({ fittingId: "fitting-2", suggestedIssues: [suggestion] })];
+    const services = await openEditor("Fit review", { reviews, issues: [], alterations: [] });
+    await pressButton("Edit: Hem dips");
+    await enterText("Title", "Back hem dips");
+    const saveButton = screen.getByRole("button", { name: "Save" });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await flushTasks();
+
+    expect((await readStoredProjects(services))[0]).toMatchObject({
+      issues: [{ title: "Back hem dips", area: "hem" }],
+      reviews: [{ suggestedIssues: [{ decision: "accepted" }] }],
+    });
   });
 
   it("keeps the input when the save fails", async () => {

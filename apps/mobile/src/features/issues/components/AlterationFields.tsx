@@ -3,12 +3,18 @@ import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Field } from "@/design-system";
-import { amountBasisSchema, bodySideSchema, directionSchema } from "@/domain/schemas/alteration";
+import { amountBasisSchema, bodySideSchema, type Direction } from "@/domain/schemas/alteration";
 import { FormLengthField } from "@/shared/forms/FormLengthField";
 
 import type { AlterationFormValues } from "../alterationForm";
 import { BodyAreaField } from "./BodyAreaField";
 import { OptionalChoice } from "./OptionalChoice";
+
+const DIRECTION_PAIRS: Direction[][] = [
+  ["add", "remove"],
+  ["raise", "lower"],
+  ["forward", "backward"],
+];
 
 /** The direction and the amount of the form's alteration at `index`. */
 export function AmountFields({ index }: { index: number }): ReactElement {
@@ -20,7 +26,7 @@ export function AmountFields({ index }: { index: number }): ReactElement {
         name={`alterations.${index}.direction`}
         dependentName={`alterations.${index}.amount`}
         label={t("alterations.direction")}
-        values={directionSchema.options}
+        valueGroups={DIRECTION_PAIRS}
         formatValue={(direction) => t(`vocabulary.direction.${direction}`)}
       />
       <FormLengthField
@@ -43,7 +49,7 @@ export function PlacementFields({ index }: { index: number }): ReactElement {
         <OptionalChoice
           name={`alterations.${index}.amountBasis`}
           label={t("alterations.amountBasis")}
-          values={amountBasisSchema.options}
+          valueGroups={amountBasisSchema.options.map((amountBasis) => [amountBasis])}
           formatValue={(amountBasis) => t(`vocabulary.amountBasis.${amountBasis}`)}
         />
       </Field>
@@ -51,7 +57,7 @@ export function PlacementFields({ index }: { index: number }): ReactElement {
         <OptionalChoice
           name={`alterations.${index}.bodySide`}
           label={t("alterations.bodySide")}
-          values={bodySideSchema.options}
+          valueGroups={bodySideSchema.options.map((bodySide) => [bodySide])}
           formatValue={(bodySide) => t(`vocabulary.bodySide.${bodySide}`)}
         />
       </Field>

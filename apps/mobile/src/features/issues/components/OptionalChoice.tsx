@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useController, type FieldPath } from "react-hook-form";
 import { View } from "react-native";
 
-import { Chip, ChipGroup } from "@/design-system";
+import { Chip, ChipGroup, Row } from "@/design-system";
 
 import type { AlterationFormValues } from "../alterationForm";
 
@@ -10,7 +10,8 @@ interface OptionalChoiceProps<Value> {
   name: `alterations.${number}.${"direction" | "amountBasis" | "bodySide"}`;
   /** Names the group for screen readers. */
   label: string;
-  values: readonly Value[];
+  /** The chips of a group wrap to a new line together. */
+  valueGroups: readonly (readonly Value[])[];
   formatValue: (value: Value) => string;
   /** A field whose validity depends on this choice. */
   dependentName?: FieldPath<AlterationFormValues>;
@@ -20,7 +21,7 @@ interface OptionalChoiceProps<Value> {
 export function OptionalChoice<Value extends string>({
   name,
   label,
-  values,
+  valueGroups,
   formatValue,
   dependentName,
 }: OptionalChoiceProps<Value>): ReactElement {
@@ -35,13 +36,17 @@ export function OptionalChoice<Value extends string>({
   return (
     <View role="radiogroup" aria-label={label}>
       <ChipGroup>
-        {values.map((value) => (
-          <Chip
-            key={value}
-            label={formatValue(value)}
-            isSelected={value === field.value}
-            onPress={() => toggleValue(value)}
-          />
+        {valueGroups.map((values) => (
+          <Row key={values.join()} gap="sm">
+            {values.map((value) => (
+              <Chip
+                key={value}
+                label={formatValue(value)}
+                isSelected={value === field.value}
+                onPress={() => toggleValue(value)}
+              />
+            ))}
+          </Row>
         ))}
       </ChipGroup>
     </View>
