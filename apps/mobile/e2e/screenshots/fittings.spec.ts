@@ -9,9 +9,9 @@ import {
   buildReview,
 } from "@test/builders";
 
+import { openRound, scrollToText } from "./fittingSteps";
 import { createSampleDress } from "../../dev/samples/sampleDress";
 import { test } from "../support/fixtures";
-import { openRound, scrollToText } from "./fittingSteps";
 
 test("fitting editor", async ({ app, page, t, captureState }) => {
   await app.launchApp([buildRecords()]);

@@ -1,9 +1,9 @@
 import { getGuideIssueText } from "@/domain/fitGuide/guideIssue";
 import { buildAlteration, buildFittingChain, buildIssue, buildRecords } from "@test/builders";
 
+import { openRound, scrollToText } from "./fittingSteps";
 import { createSampleDress } from "../../dev/samples/sampleDress";
 import { test } from "../support/fixtures";
-import { openRound, scrollToText } from "./fittingSteps";
 
 test("new issue", async ({ app, t, language, captureState }) => {
   await openRound(app, t, createSampleDress(), 3);
@@ -31,9 +31,16 @@ test("new issue", async ({ app, t, language, captureState }) => {
 
 test("issue from a suggestion", async ({ app, t, captureState }) => {
   await openRound(app, t, createSampleDress(), 1);
-  await app.pressText(t("reviews.title"));
+  await app.pressText(t("reviews.title.review"));
   await app.pressButton(new RegExp(`^${t("common.edit")}.*Front neckline stands away`));
   await captureState("issue-editor-from-suggestion");
+});
+
+test("issue from a marker", async ({ app, t, captureState }) => {
+  await openRound(app, t, createSampleDress(), 2);
+  await app.pressButton(new RegExp(`^${t("photos.viewPhoto", { number: 1 })}`));
+  await app.pressText(t("photos.viewer.addIssue"));
+  await captureState("issue-editor-from-marker");
 });
 
 test("issue with a history", async ({ app, t, captureState }) => {

@@ -10,7 +10,6 @@ import { filterByFitting, findById, removeById } from "./recordList";
 import { deleteReview } from "./reviews";
 import type { Alteration } from "./schemas/alteration";
 import type { Fitting } from "./schemas/fitting";
-import type { Issue } from "./schemas/issue";
 
 /** Returns the earliest round that directly follows the fitting. */
 export function findNextFitting(

@@ -19,8 +19,6 @@ export const issues = {
   marker: {
     label: "Photo marker",
     none: "No marker",
-    numbered: "Marker {{number}}",
-    photo: "Photo {{number}}",
   },
   guide: {
     open: "Open the fit guide",

@@ -22,8 +22,6 @@ export const issues: Translation<typeof english> = {
   marker: {
     label: "照片标记",
     none: "不关联标记",
-    numbered: "标记 {{number}}",
-    photo: "照片 {{number}}",
   },
   guide: {
     open: "打开合身指南",

@@ -28,7 +28,7 @@ export function MarkerField({ records, fittingId }: MarkerFieldProps): ReactElem
     filterByFitting(records.photos, id).flatMap((photo, index) => {
       const source =
         id === fittingId
-          ? t("issues.marker.photo", { number: index + 1 })
+          ? t("photos.photoNumber", { number: index + 1 })
           : t("vocabulary.round", { round });
       return photo.markers
         .filter((marker) => id === fittingId || marker.id === formState.defaultValues?.markerId)
@@ -37,7 +37,7 @@ export function MarkerField({ records, fittingId }: MarkerFieldProps): ReactElem
           marker,
           value: marker.id,
           label: joinDetails([
-            marker.label || t("issues.marker.numbered", { number: marker.n }),
+            marker.label || t("photos.marker.name", { number: marker.n }),
             source,
           ]),
         }));
