@@ -98,12 +98,14 @@ test("new project editor", async ({ app, t, captureState }) => {
   await app.pressButton(t("projects.fabrics.add"));
   await app.pressButton(t("projects.fabrics.details"));
   await app.enterText(t("projects.fabrics.stretch"), "20-30%");
+  // A blur inserts the error and moves the controls below it, so it must precede the next click.
+  await app.getControl("textbox", t("projects.fabrics.stretch")).blur();
   const waistLabel = t("vocabulary.measurementLabel.waistGirth");
   await app.pressButton(t("projects.measurements.add", { label: waistLabel }));
   await app.enterText(waistLabel, "78-80");
   await app.pressButton(t("common.save"));
   await captureState("project-editor-name-error");
-  await scrollToTop(app.getText(t("projects.fabrics.title")));
+  await scrollToTop(app.getText(t("projects.fabrics.stretch")));
   await captureState("project-editor-field-errors");
   await app.pressButton(t("common.close"));
   await captureState("project-editor-discard-prompt");

@@ -8,6 +8,8 @@ export const projectCopy = {
       "No round is marked wearable, so the copy takes the pattern as it stands after round {{round}}, the latest.",
     noFittings: "There are no fittings yet, so the copy takes the pattern as you started it.",
   },
+  chooseRound: "Choose the wearable round",
+  changeRound: "Change the wearable round",
   included: "Copied",
   notSet: "Not set",
   changes: "Changes to the pattern",
@@ -20,12 +22,12 @@ export const projectCopy = {
     notes: "Notes and final fit notes",
     wearer: "Wearer’s name",
     privateFabrics: "Private fabrics",
-    fittings: "Fittings, with their issues, reviews and cards",
+    fittings: "Fittings, issues, reviews and cards",
     cancelledChanges_other: "{{count}} changes that cancel each other out",
     otherChanges_one: "{{count}} change from a later or separate round",
     otherChanges_other: "{{count}} changes from later or separate rounds",
   },
   namePlaceholder: "Name the new project",
   editorNotice:
-    "Starts from the pattern of “{{name}}”, with its changes and cutting notes. Nothing is stored until you save.",
+    "Starts from the pattern of “{{name}}”, with any changes and cutting notes. Nothing is stored until you save.",
 } as const;

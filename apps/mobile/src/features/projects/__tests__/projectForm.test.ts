@@ -73,6 +73,6 @@ it("requires the name of a fabric that has details", () => {
 
 it("refuses a stretch that is not one percentage", () => {
   expect(parseFabric({ name: "Jersey", stretch: "20-30%" }).error?.issues).toMatchObject([
-    { path: ["fabrics", 0, "stretch"], message: "Enter one percentage, such as 20%." },
+    { path: ["fabrics", 0, "stretch"], message: "Enter one figure, such as 20%." },
   ]);
 });

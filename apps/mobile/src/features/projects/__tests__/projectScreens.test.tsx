@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import { ScreenStackItem } from "react-native-screens";
 
 import * as photoRules from "@/domain/photos";
@@ -54,7 +55,7 @@ async function renameOpenProject(name: string): Promise<void> {
   await pressButton("Save");
 }
 
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => jest.clearAllMocks());
 
 describe("Projects", () => {
   it("lists only the projects that match the search", async () => {
@@ -86,6 +87,18 @@ describe("Projects", () => {
     await dismissTopScreen();
 
     expect(screen.getByRole("button", { name: "Jersey top" })).toBeOnTheScreen();
+  });
+
+  it("updates relative dates when the app resumes on the next day", async () => {
+    const services = await renderApp({ projects: [buildRecords()] });
+    jest.spyOn(services.clock, "now").mockReturnValue(new Date("2027-01-09T10:00:00.000Z"));
+
+    await act(async () => {
+      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+        listener("active");
+    });
+
+    expect(screen.getByText("Yesterday")).toBeOnTheScreen();
   });
 
   it("does not sort for an edit made while another screen covers it", async () => {

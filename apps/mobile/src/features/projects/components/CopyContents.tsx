@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListCard, ListRow, Section, Text } from "@/design-system";
+import { Icon, ListCard, ListRow, Section } from "@/design-system";
 import type { ProjectRecords } from "@/domain/journal";
 import { useFormatters } from "@/i18n/LanguageProvider";
 import { AlterationRow } from "@/shared/components/AlterationRow";
@@ -25,12 +25,10 @@ export function CopyContents({ copy }: { copy: ProjectRecords }): ReactElement {
         {details.map(({ label, text }) => (
           <ListRow
             key={label}
-            title={label}
-            trailing={
-              <Text color={text ? "textSecondary" : "textTertiary"}>
-                {text || t("projectCopy.notSet")}
-              </Text>
-            }
+            title={text || t("projectCopy.notSet")}
+            titleColor={text ? "text" : "textTertiary"}
+            subtitle={label}
+            trailing={text !== "" && <Icon name="checkmark" color="success" />}
           />
         ))}
       </ListCard>

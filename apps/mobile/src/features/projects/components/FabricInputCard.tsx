@@ -3,10 +3,12 @@ import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Card, Column, Disclosure, IconButton, Row, spacing, SwitchRow } from "@/design-system";
+import { Card, Disclosure, IconButton, spacing, SwitchRow } from "@/design-system";
 import { FormTextField } from "@/shared/forms/FormTextField";
 
 import type { ProjectFormControl } from "../projectForm";
+
+const DETAIL_KEYS = ["fiber", "weight", "stretch"] as const;
 
 interface FabricInputCardProps {
   control: ProjectFormControl;
@@ -26,18 +28,6 @@ export function FabricInputCard({
   const { field: privacyField } = useController({ control, name: `${path}.isPrivate` });
   const errors = useFormState({ control, name: path }).errors.fabrics?.[index];
   const number = index + 1;
-
-  function renderDetailField(key: "fiber" | "weight" | "stretch"): ReactElement {
-    return (
-      <FormTextField
-        control={control}
-        name={`${path}.${key}`}
-        label={t(`projects.fabrics.${key}`)}
-        placeholder={t(`projects.fabrics.${key}Placeholder`)}
-        keyboardType={key === "stretch" ? "numbers-and-punctuation" : "default"}
-      />
-    );
-  }
 
   return (
     <Card style={styles.card}>
@@ -60,11 +50,16 @@ export function FabricInputCard({
         isInitiallyOpen={isInitiallyOpen}
         isForcedOpen={Boolean(errors?.fiber ?? errors?.weight ?? errors?.stretch)}
       >
-        {renderDetailField("fiber")}
-        <Row gap="md" align="flex-start">
-          <Column fill>{renderDetailField("weight")}</Column>
-          <Column fill>{renderDetailField("stretch")}</Column>
-        </Row>
+        {DETAIL_KEYS.map((key) => (
+          <FormTextField
+            key={key}
+            control={control}
+            name={`${path}.${key}`}
+            label={t(`projects.fabrics.${key}`)}
+            placeholder={t(`projects.fabrics.${key}Placeholder`)}
+            keyboardType={key === "stretch" ? "numbers-and-punctuation" : "default"}
+          />
+        ))}
         <SwitchRow
           title={t("projects.fabrics.private")}
           subtitle={t("projects.fabrics.privateHint")}

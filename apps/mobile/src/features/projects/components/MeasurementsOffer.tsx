@@ -46,7 +46,6 @@ export function MeasurementsOffer({
 
   return (
     <Banner
-      tone="primary"
       icon="body-outline"
       message={t("projects.wearer.measurementsOffer", {
         name: project.wearerName,

@@ -9,10 +9,10 @@ import type { ProjectRecords } from "@/domain/journal";
 import { findProjectCover } from "@/domain/photos";
 import { joinDetails } from "@/i18n/formatters";
 import { useFormatters } from "@/i18n/LanguageProvider";
-import { useServices } from "@/services/DeviceServices";
 import { OpenIssuesBadge, WearableBadge } from "@/shared/components/StatusBadges";
 
 import { ProjectCover } from "./ProjectCover";
+import { useToday } from "../hooks/useToday";
 
 interface ProjectRowProps {
   records: ProjectRecords;
@@ -25,7 +25,7 @@ export const ProjectRow = memo(function ProjectRow({
 }: ProjectRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatGarmentType, formatRecentDate } = useFormatters();
-  const { clock } = useServices();
+  const today = useToday();
   const { project, fittings, issues } = records;
   const openIssueCount = issues.filter(isIssueUnresolved).length;
   const isWearable = project.wearableFittingId !== null;
@@ -52,7 +52,7 @@ export const ProjectRow = memo(function ProjectRow({
           {isWearable && <WearableBadge />}
           {!isWearable && openIssueCount > 0 && <OpenIssuesBadge count={openIssueCount} />}
           <Text variant="caption" color="textTertiary" style={styles.date}>
-            {formatRecentDate(toCalendarDate(new Date(project.updatedAt)), clock.now())}
+            {formatRecentDate(toCalendarDate(new Date(project.updatedAt)), today)}
           </Text>
         </Row>
       </Column>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Column, ListCard, Section } from "@/design-system";
+import { Card, Column, ListCard, Section, Text } from "@/design-system";
 import type { ProjectRecords } from "@/domain/journal";
 import { NoteCard } from "@/shared/components/NoteCard";
 
@@ -46,7 +46,15 @@ export function ProjectSections({ records }: { records: ProjectRecords }): React
           </ListCard>
         </Section>
       )}
-      <NoteCard label={t("projects.editor.notes")} text={notes} />
+      {notes.trim() !== "" && (
+        <Section title={t("projects.editor.notes")}>
+          <Card>
+            <Text color="textSecondary" selectable>
+              {notes}
+            </Text>
+          </Card>
+        </Section>
+      )}
     </Column>
   );
 }

@@ -20,10 +20,10 @@ import { summarizeRound } from "@/domain/roundSummary";
 import type { Fitting } from "@/domain/schemas/fitting";
 import { joinDetails } from "@/i18n/formatters";
 import { useFormatters } from "@/i18n/LanguageProvider";
-import { useServices } from "@/services/DeviceServices";
 import { OpenIssuesBadge, WearableBadge } from "@/shared/components/StatusBadges";
 
 import { ProjectCover } from "./ProjectCover";
+import { useToday } from "../hooks/useToday";
 
 interface TimelineRowProps {
   records: ProjectRecords;
@@ -40,7 +40,7 @@ export function TimelineRow({
 }: TimelineRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatRecentDate } = useFormatters();
-  const { clock } = useServices();
+  const today = useToday();
   const styles = useStyles();
   const { openIssueCount, fixedIssueCount, changeDescriptions } = summarizeRound(records, fitting);
 
@@ -64,7 +64,7 @@ export function TimelineRow({
           </Row>
           <Text variant="caption" color="textTertiary" numberOfLines={1}>
             {joinDetails([
-              formatRecentDate(fitting.date, clock.now()),
+              formatRecentDate(fitting.date, today),
               changeDescriptions.join(t("projects.listSeparator")),
             ])}
           </Text>

@@ -34,24 +34,35 @@ export function CopyProjectScreen({
       }
     >
       <ScreenHeader title={t("projectCopy.title")} />
-      <CopiedRoundBanner source={source} />
+      <CopiedRoundBanner
+        source={source}
+        onChooseRound={() => navigation.navigate("FinalNotes", { projectId })}
+      />
       <CopyContents copy={copy} />
       <CopyExclusions source={source} />
     </Screen>
   );
 }
 
-function CopiedRoundBanner({ source }: { source: ProjectRecords }): ReactElement {
+interface CopiedRoundBannerProps {
+  source: ProjectRecords;
+  onChooseRound: () => void;
+}
+
+function CopiedRoundBanner({ source, onChooseRound }: CopiedRoundBannerProps): ReactElement {
   const { t } = useTranslation();
   const round = findById(source.fittings, getCopiedFittingId(source))?.round;
   if (round === undefined) return <Banner message={t("projectCopy.basis.noFittings")} />;
-  return source.project.wearableFittingId === null ? (
-    <Banner tone="warning" message={t("projectCopy.basis.latest", { round })} />
-  ) : (
+  const isWearable = source.project.wearableFittingId !== null;
+  return (
     <Banner
-      tone="success"
-      icon="checkmark-circle"
-      message={t("projectCopy.basis.wearable", { round })}
+      tone={isWearable ? "success" : "warning"}
+      icon={isWearable ? "checkmark-circle" : undefined}
+      message={t(`projectCopy.basis.${isWearable ? "wearable" : "latest"}`, { round })}
+      action={{
+        label: t(isWearable ? "projectCopy.changeRound" : "projectCopy.chooseRound"),
+        onPress: onChooseRound,
+      }}
     />
   );
 }
