@@ -63,7 +63,7 @@ test("project detail", async ({ app, t, captureState }) => {
   await app.goBack();
   await app.pressText("Linen shift dress");
   await captureState("project-detail-wearable");
-  await scrollToTop(app.getText(t("projects.detail.cuttingNotes")));
+  await scrollToTop(app.getText(t("finalNotes.cuttingNotes")));
   await captureState("project-detail-changes");
   await scrollToTop(app.getText(t("projects.cards.title")));
   await captureState("project-detail-cards");

@@ -2,7 +2,6 @@ export const projects = {
   title: "Projects",
   newProject: "New project",
   editProject: "Edit project",
-  fitGuide: "Fit guide",
   settings: "Settings",
   forWearer: "For {{name}}",
   listSeparator: ", ",
@@ -88,10 +87,6 @@ export const projects = {
     removeNamed: "Remove {{label}}",
   },
   detail: {
-    compare: "Compare",
-    finalNotes: "Final notes",
-    fitNotes: "Fit notes",
-    cuttingNotes: "Cutting notes",
     fittings: "Fittings",
     newFitting: "New fitting",
     noOpenIssues: "No open issues",

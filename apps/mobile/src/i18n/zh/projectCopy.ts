@@ -13,8 +13,7 @@ export const projectCopy: Translation<typeof english> = {
   changeRound: "更换可穿版本",
   included: "会复制",
   notSet: "未填写",
-  changes: "纸样修改",
-  noChanges: "没有修改，新项目从原始纸样开始。",
+  noChanges: "没有改动，新项目从原始纸样开始。",
   excluded: "不会复制",
   excludedLabel: "不会复制：{{item}}",
   exclusion: {
@@ -24,9 +23,9 @@ export const projectCopy: Translation<typeof english> = {
     wearer: "穿着者姓名",
     privateFabrics: "私密面料",
     fittings: "试衣、问题、点评和卡片",
-    cancelledChanges_other: "{{count}} 项相互抵消的修改",
-    otherChanges_other: "后续或其他试衣中的 {{count}} 项修改",
+    cancelledChanges_other: "{{count}} 项相互抵消的改动",
+    otherChanges_other: "后续或其他试衣中的 {{count}} 项改动",
   },
   namePlaceholder: "给新项目起个名字",
-  editorNotice: "沿用“{{name}}”的纸样、修改和裁剪笔记。点“保存”后才会创建项目。",
+  editorNotice: "沿用“{{name}}”的纸样、改动和裁剪笔记。点“保存”后才会创建项目。",
 };

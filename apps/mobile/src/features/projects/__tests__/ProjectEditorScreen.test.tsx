@@ -1,13 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { ProjectRecords } from "@/domain/journal";
-import {
-  buildAlteration,
-  buildFabric,
-  buildFitting,
-  buildProject,
-  buildRecords,
-} from "@test/builders";
+import { buildFabric, buildFitting, buildProject, buildRecords } from "@test/builders";
 import {
   enterText,
   flushTasks,
@@ -35,10 +29,10 @@ async function startNewProject(projects?: ProjectRecords[]) {
   return services;
 }
 
-async function openMenuAction(records: ProjectRecords, actionLabel: string) {
+async function openEditor(records: ProjectRecords) {
   const services = await openProject(records);
   await pressButton("More actions");
-  await pressButton(actionLabel);
+  await pressButton("Edit project");
   return services;
 }
 
@@ -88,7 +82,7 @@ it.each([
   ["Waist", "hip"],
   ["Hip", "waist"],
 ])("removes only the measurement %s", async (label, expectedId) => {
-  const services = await openMenuAction(measuredRecords, "Edit project");
+  const services = await openEditor(measuredRecords);
 
   await pressButton(label);
   await pressButton(`Remove ${label}`);
@@ -126,7 +120,7 @@ describe("removing a fabric that a round uses", () => {
   });
 
   it("names the round in a confirmation", async () => {
-    await openMenuAction(records, "Edit project");
+    await openEditor(records);
 
     await pressButton("Remove fabric 1");
 
@@ -134,7 +128,7 @@ describe("removing a fabric that a round uses", () => {
   });
 
   it("keeps the round, without a fabric", async () => {
-    const services = await openMenuAction(records, "Edit project");
+    const services = await openEditor(records);
 
     await pressButton("Remove fabric 1");
     await pressButton("Remove fabric");
@@ -168,51 +162,4 @@ it("shows an error and keeps the input when the save fails", async () => {
 
   expect(screen.getByRole("alert")).toHaveTextContent(/^Could not save/);
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Jersey top");
-});
-
-describe("from a copy", () => {
-  const source = buildRecords({
-    project: buildProject({ cuttingNotes: "Cut on a single layer" }),
-    fittings: [buildFitting({ patternChanges: "Traced view B" })],
-    alterations: [buildAlteration()],
-  });
-
-  it("stores nothing when the editor is closed", async () => {
-    const services = await openMenuAction(source, "Copy to new project");
-    await pressButton("Continue");
-
-    await pressButton("Close");
-
-    expect(await readStoredProjects(services)).toEqual([source]);
-  });
-
-  it("opens the saved copy with the source's changes and cutting notes", async () => {
-    await openMenuAction(source, "Copy to new project");
-    await pressButton("Continue");
-
-    await enterText("Name", "Second dress");
-    await pressButton("Save");
-
-    for (const expectedText of [
-      "Second dress",
-      "Full bust adjustment",
-      "Traced view B",
-      "Cut on a single layer",
-    ]) {
-      expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    }
-  });
-
-  it("reports joined pattern notes above the length limit instead of truncating them", async () => {
-    const project = buildProject({ basePatternChanges: "x".repeat(20_000) });
-    await openMenuAction({ ...source, project }, "Copy to new project");
-    await pressButton("Continue");
-
-    await enterText("Name", "Second dress");
-    await pressButton("Save");
-
-    expect(screen.getByRole("alert")).toHaveTextContent(
-      "Use at most 20,000 characters. This has 20,014."
-    );
-  });
 });

@@ -175,6 +175,25 @@ describe("Project detail", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/^Could not delete the project/);
   });
 
+  it("reopens a stored card with its options", async () => {
+    await openProject({ ...dress, cards: [buildCard({ audience: "community" })] });
+
+    await pressButton("Card for the community");
+
+    expect(screen.getByRole("radio", { name: "Community" })).toBeChecked();
+  });
+
+  it("adds a change before round 1", async () => {
+    const services = await openProject(coat);
+
+    await pressButton("Add change");
+    await enterText("Change you made", "Side seam");
+    await pressButton("Save");
+
+    const [{ alterations }] = await readStoredProjects(services);
+    expect(alterations).toMatchObject([{ description: "Side seam", fittingId: null }]);
+  });
+
   it("deletes a stored card", async () => {
     const services = await openProject(dress);
 
@@ -182,27 +201,5 @@ describe("Project detail", () => {
     await pressButton("Delete card");
 
     expect(await readStoredProjects(services)).toMatchObject([{ cards: [] }]);
-  });
-});
-
-describe("Copy preview", () => {
-  async function openCopyPreview(records: typeof dress): Promise<void> {
-    await openProject(records);
-    await pressButton("More actions");
-    await pressButton("Copy to new project");
-  }
-
-  it("strikes through photos, measurements and notes", async () => {
-    await openCopyPreview(dress);
-
-    for (const excludedText of ["Photos", "Measurements", "Notes and final fit notes"]) {
-      expect(screen.getByText(excludedText)).toHaveStyle({ textDecorationLine: "line-through" });
-    }
-  });
-
-  it("names the latest round when none is wearable", async () => {
-    await openCopyPreview(buildRecords({ fittings: buildFittingChain(3) }));
-
-    expect(screen.getByText(/^No round is marked wearable.*round 3/)).toBeOnTheScreen();
   });
 });

@@ -40,10 +40,10 @@ export function CopyContents({ copy }: { copy: ProjectRecords }): ReactElement {
         </ListCard>
       )}
       {alterations.length === 0 && project.basePatternChanges === "" && (
-        <NoteCard label={t("projectCopy.changes")} text={t("projectCopy.noChanges")} />
+        <NoteCard label={t("finalNotes.changes")} text={t("projectCopy.noChanges")} />
       )}
       <NoteCard label={t("projects.detail.patternNotes")} text={project.basePatternChanges} />
-      <NoteCard label={t("projects.detail.cuttingNotes")} text={project.cuttingNotes} />
+      <NoteCard label={t("finalNotes.cuttingNotes")} text={project.cuttingNotes} />
     </Section>
   );
 }

@@ -16,8 +16,8 @@ export function ProjectSections({ records }: { records: ProjectRecords }): React
   const { cuttingNotes, finalFitNotes, fabrics, measurements, notes } = records.project;
   return (
     <Column gap="lg">
-      <NoteCard label={t("projects.detail.cuttingNotes")} text={cuttingNotes} />
-      <NoteCard label={t("projects.detail.fitNotes")} text={finalFitNotes} />
+      <NoteCard label={t("finalNotes.cuttingNotes")} text={cuttingNotes} />
+      <NoteCard label={t("finalNotes.fitNotes")} text={finalFitNotes} />
       <BaseChangesSection records={records} />
       {fabrics.length > 0 && (
         <Section title={t("projects.fabrics.title")}>

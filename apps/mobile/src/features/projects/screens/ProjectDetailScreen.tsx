@@ -68,7 +68,7 @@ export function ProjectDetailScreen({
                 variant="secondary"
                 size="small"
                 icon="git-compare-outline"
-                label={t("projects.detail.compare")}
+                label={t("compare.title")}
                 onPress={() => navigation.navigate("Compare", { projectId })}
                 style={styles.halfWidthButton}
               />
@@ -77,7 +77,7 @@ export function ProjectDetailScreen({
                 variant="secondary"
                 size="small"
                 icon="cut-outline"
-                label={t("projects.detail.finalNotes")}
+                label={t("finalNotes.title")}
                 onPress={() => navigation.navigate("FinalNotes", { projectId })}
                 style={styles.halfWidthButton}
               />

@@ -25,7 +25,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<"Projects">): ReactEl
         <IconButton
           icon="book-outline"
           color="text"
-          label={t("projects.fitGuide")}
+          label={t("fitGuide.title")}
           onPress={() => navigation.navigate("FitGuide", {})}
         />
         <IconButton
