@@ -1,5 +1,6 @@
 import { createJournal, FORMAT_VERSION, type Journal, type JournalDocuments } from "./journal";
 import { convertLength } from "./length";
+import { discardOriginal } from "./photoEdit";
 import type { Alteration } from "./schemas/alteration";
 import type { Issue } from "./schemas/issue";
 
@@ -60,11 +61,7 @@ export function omitOriginals(journal: Journal): Journal {
   return createJournal(
     [...journal.values()].map((records) => ({
       ...records,
-      photos: records.photos.map((photo) => ({
-        ...photo,
-        originalFileUri: null,
-        originalCrop: null,
-      })),
+      photos: records.photos.map(discardOriginal),
     }))
   );
 }
