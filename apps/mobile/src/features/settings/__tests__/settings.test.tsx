@@ -129,6 +129,22 @@ describe("Back up with photos", () => {
     expect(await createSharedBackup(services)).toContain("photos/photo-1-original.jpg");
   });
 
+  it("shows no error after Cancel", async () => {
+    const services = await openBackup();
+    jest
+      .spyOn(services.archive, "createZip")
+      .mockImplementation(
+        (_directoryUri, _zipUri, signal) =>
+          new Promise((_resolve, reject) => signal.addEventListener("abort", reject))
+      );
+    await pressButton("Create backup");
+
+    await pressButton("Cancel");
+
+    expect(screen.getByRole("button", { name: "Create backup" })).toBeOnTheScreen();
+    expect(screen.queryByRole("alert")).toBeNull();
+  });
+
   it.each([
     ["shared", /^Last backup: \d Jan 2027/],
     ["cancelled", "Not backed up yet"],
