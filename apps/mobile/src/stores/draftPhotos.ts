@@ -26,6 +26,12 @@ export type ImportOutcome =
 
 type ProgressListener = (progress: ImportProgress) => void;
 
+interface ImportOptions {
+  /** The fitting that the images were picked for. By default, that of the current draft. */
+  fittingId?: string;
+  onProgress?: ProgressListener;
+}
+
 const latestImports = new WeakMap<AppStores["fittingDraftStore"], Promise<ImportOutcome>>();
 
 /** Resolves when the photos that the user has picked are in the draft. */
@@ -40,11 +46,12 @@ export function pickDraftPhotos(
   source: PhotoSource,
   onProgress?: ProgressListener
 ): Promise<ImportOutcome> {
+  const options = { fittingId: getDraftFittingId(stores), onProgress };
   // waitForImport covers the picker too: iOS closes it first and then downloads the selection.
   const outcome = services.imagePicker.pickImages(source).then<ImportOutcome, ImportOutcome>(
     async (result) => {
       if (result.status === "denied") return { status: "denied", source };
-      const failures = await importDraftPhotos(stores, services, result.uris, onProgress);
+      const failures = await importDraftPhotos(stores, services, result.uris, options);
       return { status: "finished", ...failures };
     },
     async () => {
@@ -64,14 +71,14 @@ export async function importDraftPhotos(
   stores: AppStores,
   services: DeviceServices,
   uris: readonly string[],
-  onProgress?: ProgressListener
+  { fittingId = getDraftFittingId(stores), onProgress }: ImportOptions = {}
 ): Promise<ImportFailures> {
-  const getFittingId = (): string | undefined =>
-    stores.fittingDraftStore.getState().draft?.fittingId;
-  const fittingId = getFittingId();
   const failures = { unreadableCount: 0, unsavedCount: 0 };
   for (const [index, uri] of uris.entries()) {
-    if (fittingId === undefined || getFittingId() !== fittingId) break;
+    if (fittingId === undefined || getDraftFittingId(stores) !== fittingId) {
+      failures.unsavedCount += uris.length - index;
+      break;
+    }
     onProgress?.({ completedCount: index, totalCount: uris.length });
     try {
       await addDraftPhoto(stores, services, uri, fittingId);
@@ -104,4 +111,8 @@ async function addDraftPhoto(
       await attemptCleanup(() => services.photoFiles.deleteFiles(listPhotoFileNames([photo])));
     }
   }
+}
+
+function getDraftFittingId({ fittingDraftStore }: AppStores): string | undefined {
+  return fittingDraftStore.getState().draft?.fittingId;
 }

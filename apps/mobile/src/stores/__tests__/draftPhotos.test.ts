@@ -77,3 +77,20 @@ it.each([0, 1, 2])(
     expect(listAllFileNames()).toEqual([]);
   }
 );
+
+it("reports the images as unsaved when there is no stored draft", async () => {
+  const { services, stores } = await createDraftStores();
+  await discardDraft(stores, services);
+
+  expect(await pickDraftPhotos(stores, services, "camera")).toMatchObject({ unsavedCount: 1 });
+});
+
+it("adds no photo to another round's draft that was opened before the picker returned", async () => {
+  const { services, stores, getDraft } = await createDraftStores();
+
+  const pendingOutcome = pickDraftPhotos(stores, services, "library");
+  stores.fittingDraftStore.setState({ draft: { ...getDraft(), fittingId: "fitting-2" } });
+  await pendingOutcome;
+
+  expect(getDraft().addedPhotos).toEqual([]);
+});
