@@ -1,4 +1,11 @@
-import { cropRegions, FULL_CROP, mapToSource, type Crop, type Rectangle } from "./photoGeometry";
+import {
+  cropRegions,
+  extendToSource,
+  FULL_CROP,
+  mapToSource,
+  type Crop,
+  type Rectangle,
+} from "./photoGeometry";
 import type { Marker, Mask, Photo, ViewAngle } from "./schemas/photo";
 
 /** Anything that the user can drag in the photo editor. */
@@ -22,7 +29,7 @@ export interface PhotoEdit {
   keepsOriginal: boolean;
 }
 
-/** Returns the file that an edit starts from. Nothing else may read originalFileUri. */
+/** Returns the file that an edit starts from. No upload, card or list may read it. */
 export function getSourceFileName(photo: Photo): string {
   return photo.originalFileUri ?? photo.fileUri;
 }
@@ -45,7 +52,8 @@ export function createPhotoEdit(photo: Photo): PhotoEdit {
     isAspectRatioLocked: false,
     masks: editableMasks.map((mask, index) => ({
       ...mask,
-      ...mapToSource(mask, crop),
+      // Saving clipped the mask, so a wider crop would otherwise uncover the rest of the face.
+      ...extendToSource(mask, crop),
       id: `mask-${index}`,
     })),
     markers: photo.markers.map((marker) => ({

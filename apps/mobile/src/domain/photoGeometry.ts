@@ -64,6 +64,16 @@ export function cropRegions<Region extends Rectangle>(
     });
 }
 
+/** Like mapToSource, but each side that touches the crop's edge extends to the source's edge. */
+export function extendToSource({ x, y, w, h }: Rectangle, crop: Crop): Rectangle {
+  const source = mapToCrop(FULL_CROP, crop);
+  const left = x < EDGE_TOLERANCE ? source.x : x;
+  const top = y < EDGE_TOLERANCE ? source.y : y;
+  const right = x + w > 1 - EDGE_TOLERANCE ? source.x + source.w : x + w;
+  const bottom = y + h > 1 - EDGE_TOLERANCE ? source.y + source.h : y + h;
+  return mapToSource({ x: left, y: top, w: right - left, h: bottom - top }, crop);
+}
+
 /** Returns the largest centred part of `crop` whose width divided by height is aspectRatio. */
 export function fitCropToAspectRatio(crop: Crop, sourceSize: Size, aspectRatio: number): Crop {
   const { width, height } = getCroppedSize(sourceSize, crop);
