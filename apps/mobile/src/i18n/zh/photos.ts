@@ -35,7 +35,7 @@ export const photos: Translation<typeof english> = {
     permanentMasks: "由于没有保留原图，之前保存的遮挡无法更改。",
     saving: "正在保存照片…",
     saved: "照片已保存",
-    missingMessage: "这部手机上已找不到照片文件，无法编辑。请从本轮试穿中移除后重新添加。",
+    missingMessage: "这部手机上已找不到照片文件，无法编辑。请从本次试衣中移除后重新添加。",
   },
   crop: {
     frame: "裁剪框",

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import { Children, type PropsWithChildren, type ReactElement } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
@@ -13,12 +14,19 @@ import {
   type IconName,
 } from "@/design-system";
 
+/** Below 100, so that one long label does not make the row wrap. */
+const EVENLY_SHARED_WIDTH_PERCENT = 92;
+
+/** Spaces its buttons evenly, and wraps them when large text does not fit. */
 export function Toolbar({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const minWidth = `${EVENLY_SHARED_WIDTH_PERCENT / Children.count(children)}%` as const;
   return (
     <Row wrap style={[styles.toolbar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
-      {children}
+      {Children.map(children, (button) => (
+        <View style={{ flexGrow: 1, minWidth }}>{button}</View>
+      ))}
     </Row>
   );
 }
@@ -71,10 +79,8 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   button: {
-    flexGrow: 1,
     alignItems: "center",
     gap: 2,
-    minWidth: 64,
     minHeight: sizes.touchTarget,
     paddingVertical: 6,
     paddingHorizontal: 2,
