@@ -30,9 +30,7 @@ it("uploads a masked photo with its mask and without EXIF data", async () => {
   await pressButton("Save");
 
   await pressButton("Request review");
-  await screen.findByRole("checkbox", { name: /^Photo 1/ });
-  if (screen.queryByRole("checkbox", { name: /^Photo 1/, checked: false }))
-    await pressControl("checkbox", /^Photo 1/);
+  await screen.findByRole("checkbox", { name: /^Photo 1/, checked: true });
   await pressButton("Send");
 
   await waitFor(() => expect(services.apiTransport.quota.used).toBe(1));
@@ -97,4 +95,14 @@ it("gives an unreadable file and a failed write different messages", async () =>
 
   expect(await screen.findByText(/^1 photo could not be read/)).toBeOnTheScreen();
   expect(screen.getByText(/^1 photo could not be saved/)).toBeOnTheScreen();
+});
+
+it("deletes the files of an unsaved photo once its removal is confirmed", async () => {
+  const services = await openPhotoSources();
+  await pressButton("Take a photo");
+
+  await pressButton("Remove photo 1");
+  await pressButton("Remove");
+
+  expect(await services.photoFiles.listFileNames()).toEqual([]);
 });

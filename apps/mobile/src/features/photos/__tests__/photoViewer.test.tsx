@@ -46,6 +46,24 @@ it("hides the pins when the marker switch is turned off", async () => {
   expect(pin).not.toBeOnTheScreen();
 });
 
+it("starts an issue that is linked to a marker", async () => {
+  const services = await openViewer();
+
+  await pressButton("Marker 1, Gapes, Start an issue");
+  await pressButton("Save");
+
+  const [{ issues }] = await readStoredProjects(services);
+  expect(issues).toMatchObject([{ title: "Gapes", markerId: "marker-1" }]);
+});
+
+it("opens the issue that a marker already has", async () => {
+  await openViewer({ issues: [buildIssue({ title: "Loose armhole", markerId: "marker-1" })] });
+
+  await pressButton("Marker 1, Gapes, Issue: Loose armhole");
+
+  expect(await screen.findByDisplayValue("Loose armhole")).toBeOnTheScreen();
+});
+
 it("deletes a photo with its files and unlinks its issue", async () => {
   const services = await openViewer({ issues: [buildIssue({ markerId: "marker-1" })] });
 
