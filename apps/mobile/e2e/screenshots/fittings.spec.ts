@@ -39,13 +39,7 @@ test("fitting editor of a follow-up", async ({ app, t, captureState }) => {
 });
 
 test("fitting detail", async ({ app, t, captureState }) => {
-  const dress = createSampleDress();
-  const reviews = [
-    ...dress.reviews,
-    buildReview({ id: "done", fittingId: "fitting-2" }),
-    buildReview({ id: "failed", fittingId: "fitting-2", status: "failed", error: "timeout" }),
-  ];
-  await openRound(app, t, { ...dress, reviews }, 2);
+  await openRound(app, t, createSampleDress(), 2);
   await captureState("fitting-detail-filled");
   await scrollToText(app, t("fittings.detail.issues"));
   await captureState("fitting-detail-earlier-issues");
@@ -54,6 +48,28 @@ test("fitting detail", async ({ app, t, captureState }) => {
   await app.pressButton(t("common.moreActions"));
   await app.pressButton(t("fittings.detail.deleteFitting"));
   await captureState("fitting-detail-delete-prompt");
+});
+
+test("fitting detail with pending, done and failed reviews", async ({
+  app,
+  page,
+  t,
+  captureState,
+}) => {
+  const dress = createSampleDress();
+  const reviews = [
+    ...dress.reviews,
+    buildReview({ id: "done", fittingId: "fitting-2" }),
+    buildReview({ id: "failed", fittingId: "fitting-2", status: "failed", error: "timeout" }),
+  ];
+  await openRound(app, t, { ...dress, reviews }, 2);
+  await page.route("**/review", () => {});
+  await app.pressButton(t("fittings.detail.requestReview"));
+  await app.pressButton(t("reviews.request.send"));
+  await app.getText(t("reviews.progress.title.review")).waitFor();
+  await app.goBack();
+  await scrollToText(app, t("reviews.listTitle"));
+  await captureState("fitting-detail-reviews");
 });
 
 test("fitting detail with nothing recorded", async ({ app, t, captureState }) => {

@@ -1,42 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import type { ProjectRecords } from "@/domain/journal";
-import {
-  buildAlteration,
-  buildFittingChain,
-  buildIssue,
-  buildPhoto,
-  buildRecords,
-  buildReview,
-} from "@test/builders";
-import type { FakeServices } from "@test/createFakeServices";
-import { enterText, flushTasks, openFitting, pressButton, pressControl } from "@test/renderApp";
+import { buildIssue, buildPhoto, buildReview } from "@test/builders";
+import { enterText, flushTasks, pressButton, pressControl } from "@test/renderApp";
 import { readStoredProjects } from "@test/storedJournal";
 
-const issue = buildIssue();
-const alteration = buildAlteration({ issueId: issue.id, amountBasis: "perSide" });
+import { alteration, issue, openEditor, saveAndRead } from "./editorSteps";
+
 const solvedIssue = buildIssue({
   status: "fixed",
   followUpResults: [{ fittingId: "fitting-2", result: "resolved" }],
 });
-
-/** Opens round 2 of a project whose round 1 has one issue with one change, and presses a button. */
-async function openEditor(buttonName: string, fields: Partial<ProjectRecords> = {}) {
-  const records = buildRecords({
-    fittings: buildFittingChain(2),
-    issues: [issue],
-    alterations: [alteration],
-    ...fields,
-  });
-  const services = await openFitting(records, 2);
-  await pressButton(buttonName);
-  return services;
-}
-
-async function saveAndRead(services: FakeServices): Promise<ProjectRecords> {
-  await pressButton("Save");
-  return (await readStoredProjects(services))[0];
-}
 
 describe("issue editor", () => {
   it("files a reversal and a new change under the round that is open", async () => {
@@ -196,78 +169,5 @@ describe("issue editor with the fit guide", () => {
     await pressButton("Read in the fit guide");
 
     expect(screen.getByText("Pin a dart from the gap toward the bust point.")).toBeOnTheScreen();
-  });
-});
-
-describe("alteration editor", () => {
-  it("adds a change that answers no issue, with a fraction key", async () => {
-    const services = await openEditor("Add change", { alterations: [] });
-
-    await enterText("Change you made", "Hem");
-    await pressControl("radio", "Lower");
-    await pressControl("radio", "in");
-    await enterText("Amount", "1");
-    await pressControl("radio", "⅝");
-
-    expect((await saveAndRead(services)).alterations).toMatchObject([
-      {
-        fittingId: "fitting-2",
-        issueId: null,
-        direction: "lower",
-        amount: 1.625,
-        amountUnit: "in",
-      },
-    ]);
-  });
-
-  it("requires a description", async () => {
-    await openEditor("Add change");
-
-    await pressButton("Save");
-
-    expect(await screen.findByRole("alert")).toHaveTextContent("Say what you changed.");
-  });
-
-  it("refuses a negative amount as soon as the direction contradicts it", async () => {
-    await openEditor("Add change");
-    await enterText("Amount", "-2");
-
-    await pressControl("radio", "Raise");
-
-    expect(await screen.findByRole("alert")).toHaveTextContent("Enter a length above zero.");
-  });
-
-  it("takes the description and the placement from a suggestion", async () => {
-    const services = await openEditor("Add change");
-    fireEvent(screen.getByLabelText("Change you made"), "focus");
-
-    await pressButton(alteration.description);
-
-    expect((await saveAndRead(services)).alterations[1]).toMatchObject({
-      description: alteration.description,
-      area: "bust",
-      amountBasis: "perSide",
-    });
-  });
-
-  it("undoes an earlier change in the round that is open", async () => {
-    const services = await openEditor("Sewn with 1 earlier change");
-    await pressButton(alteration.description);
-
-    await pressControl("switch", "Undone");
-
-    expect((await saveAndRead(services)).alterations).toEqual([
-      { ...alteration, revertedAtFittingId: "fitting-2" },
-    ]);
-  });
-
-  it("deletes a change", async () => {
-    const services = await openEditor("Sewn with 1 earlier change");
-    await pressButton(alteration.description);
-
-    await pressButton("Delete change");
-    await pressButton("Delete");
-
-    expect(await readStoredProjects(services)).toMatchObject([{ alterations: [] }]);
   });
 });
