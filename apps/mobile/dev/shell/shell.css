@@ -48,3 +48,12 @@
   background: #fff;
   font: inherit;
 }
+
+/*
+ * In a browser the navigator hides a covered screen with display: none. Its list rows then measure
+ * zero, so FlashList mounts all of them. A phone keeps the layout, and so does this rule.
+ */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
