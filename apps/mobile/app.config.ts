@@ -5,6 +5,7 @@ import englishStrings from "./locales/en.json";
 import { version } from "./package.json";
 
 const APP_IDENTIFIER = "app.basteline";
+const BUILD_NUMBER = 1;
 const ASYNC_STORAGE_SIZE_MB = 512;
 const usageDescriptions = englishStrings.ios;
 
@@ -42,11 +43,13 @@ const config: ExpoConfig = {
   locales: { en: "./locales/en.json", "zh-Hans": "./locales/zh-Hans.json" },
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
+    buildNumber: String(BUILD_NUMBER),
     // iOS device backups include the photo directory, so they must include its records too.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APP_IDENTIFIER,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon-foreground.png",
       backgroundImage: "./assets/adaptive-icon-background.png",
