@@ -2,6 +2,7 @@ import { createSampleDress } from "../../dev/samples/sampleDress";
 import { API_BASE_URL } from "../support/addresses";
 import type { AppDriver } from "../support/AppDriver";
 import { expect, test } from "../support/fixtures";
+import { dragPointer, getPagePoint } from "../support/photoDriver";
 
 // Midnight UTC is 08:00 here.
 test.use({ timezoneId: "Asia/Shanghai" });
@@ -24,6 +25,7 @@ test("a slow review arrives on the fitting after the user has left", async ({ ap
 
   await app.goBack();
 
+  await app.getText("Your fit review is ready").waitFor();
   await app.pressButton(/^Fit review.*Ready/);
   await expect(app.getText("Too little room at the bust")).toBeVisible();
 });
@@ -90,4 +92,41 @@ test("the eleventh call fails with the reset time, and Send is then disabled", a
   await expect(app.getText(/^The limit resets \w+ at 08:00/)).toBeVisible();
   await app.pressButton("Retry");
   await expect(app.getControl("button", "Send")).toBeDisabled();
+});
+
+test("an AI comparison shows its summary, also on the Compare screen", async ({ app }) => {
+  await app.goBack();
+  await app.pressButton("Compare");
+  await app.pressButton("AI compare · 10 left today");
+
+  await app.pressButton("Send");
+
+  await expect(app.getText("How the rounds compare")).toBeVisible();
+  await app.goBack();
+  await expect(app.getText(/^This is a sample comparison/)).toBeVisible();
+  await expect(app.getControl("button", "AI compare · 9 left today")).toBeVisible();
+});
+
+test("hiding a face from the sheet returns to the same selection", async ({ app, page }) => {
+  await app.pressButton("Request review");
+  await app.pressControl("checkbox", /^Photo 3/);
+
+  await app.pressButton(/^Hide face: Photo 3/);
+  const canvas = page.getByTestId("editor-canvas");
+  await dragPointer(page, await getPagePoint(canvas, 0.05, 0.05), await getPagePoint(canvas));
+  await app.pressButton("Save");
+
+  await expect(app.getControl("button", /^Face hidden: Photo 3/)).toBeVisible();
+  await expect(app.getControl("checkbox", /^Photo 3/)).toBeChecked();
+  await expect(app.getControl("button", "Send")).toBeInViewport({ ratio: 1 });
+});
+
+test("Send stays in view on a small phone", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.setFlag("offline");
+
+  await sendDefaultSelection(app);
+
+  await app.getText(/^No connection/).waitFor();
+  await expect(app.getControl("button", "Send")).toBeInViewport({ ratio: 1 });
 });

@@ -43,6 +43,10 @@ test("filled, offline and sending", async ({ app, page, t, captureState }) => {
   await app.pressButton(t("reviews.request.send"));
   await app.getText(t("reviews.progress.title.review")).waitFor();
   await captureState("review-request-sending");
+
+  await app.goBack();
+  await app.getText(t("reviews.status.pending")).scrollIntoViewIfNeeded();
+  await captureState("review-list-pending");
 });
 
 test("quota loading, on an empty fitting", async ({ app, page, t, captureState }) => {
@@ -107,4 +111,8 @@ test("comparison and its result", async ({ app, t, captureState }) => {
   await app.pressButton(t("reviews.request.send"));
   await app.getText(t("reviews.section.summary.title")).waitFor();
   await captureState("review-result-compare");
+
+  await app.goBack();
+  await app.getText(t("reviews.status.done")).scrollIntoViewIfNeeded();
+  await captureState("review-list-compare");
 });

@@ -30,7 +30,7 @@ function formatFields(fields: FittingFields, t: TFunction, formatters: Formatter
   const lines = [
     joinDetails([formatGarmentType(fields.garmentType ?? ""), fields.sizeCut]),
     fields.patternSource,
-    ...fabrics.map(({ name, fiber, weight, stretchPct }) =>
+    formatList(fabrics, ({ name, fiber, weight, stretchPct }) =>
       joinDetails([
         name,
         fiber,
@@ -40,10 +40,10 @@ function formatFields(fields: FittingFields, t: TFunction, formatters: Formatter
     ),
     fields.patternChanges,
     joinDetails(markers.map(({ number, label }) => `${number} ${label}`.trim())),
-    ...issues.map(({ title, area = "", status, description }) =>
+    formatList(issues, ({ title, area = "", status, description }) =>
       joinDetails([title, formatBodyArea(area), t(`vocabulary.issueStatus.${status}`), description])
     ),
-    ...history.map(({ change, issueTitle, result, isReverted }) =>
+    formatList(history, ({ change, issueTitle, result, isReverted }) =>
       joinDetails([
         change,
         issueTitle,
@@ -60,4 +60,10 @@ function formatFields(fields: FittingFields, t: TFunction, formatters: Formatter
     fields.notes,
   ];
   return lines.filter(Boolean).join("\n");
+}
+
+/** Puts each item on its own line, after a bullet if there are several. */
+function formatList<Item>(items: readonly Item[], formatItem: (item: Item) => string): string {
+  const prefix = items.length > 1 ? "• " : "";
+  return items.map((item) => prefix + formatItem(item)).join("\n");
 }

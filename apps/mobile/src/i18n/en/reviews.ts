@@ -3,6 +3,10 @@ export const reviews = {
   listTitle: "Reviews",
   status: { pending: "In progress", done: "Ready", failed: "Failed" },
   ready: { review: "Your fit review is ready", compare: "Your comparison is ready" },
+  failed: {
+    review: "Your fit review failed. You can retry it from the fitting.",
+    compare: "Your comparison failed. You can retry it from Compare.",
+  },
   comparedRounds: "Rounds {{earlier}} and {{later}}",
   quota: {
     loading: "Checking…",
@@ -32,7 +36,7 @@ export const reviews = {
     },
     notice: "Only what you tick is sent to {{providerName}}, an outside AI service.",
     noticeWithoutProvider: "Only what you tick is sent to an outside AI service.",
-    nothingSelected: "Tick at least one photo or detail.",
+    nothingSelected: "A review needs at least one photo or detail.",
     tooLarge: "That is too much text to send at once. Untick the longest details.",
     offline: "No connection. Nothing was sent. Try again when you are online.",
     send: "Send",
@@ -63,7 +67,8 @@ export const reviews = {
   result: {
     banner: "These are clues to verify on the garment, not conclusions.",
     emptySection: "Nothing to note here.",
-    noSuggestions: "No issues were suggested. If you see one yourself, add it to the fitting.",
+    noSuggestions: "No issues were suggested. Trust what you see on the garment.",
+    addIssue: "Add an issue yourself",
     acceptedCount: "{{count}} of {{total}} accepted",
     accept: "Accept",
     accepted: "Accepted",
@@ -103,8 +108,10 @@ export const reviews = {
     quotaExhausted: "Reviews and comparisons share one daily limit. Your selection is kept here.",
     requestRejected: "Try again with fewer photos or details.",
     unreadableReply: "The answer was incomplete or garbled. Try again.",
-    interrupted: "Basteline closed before the answer arrived. Keep the app open while you try again.",
-    photoUnavailable: "Nothing was sent. Check the phone’s free space, or untick any photo that looks damaged.",
+    interrupted:
+      "Basteline closed before the answer arrived. Keep the app open while you try again.",
+    photoUnavailable:
+      "Nothing was sent. Check the phone’s free space, or untick any photo that looks damaged.",
     saveFailed: "The review could not be stored. Check the phone’s free space and try again.",
   },
 } as const;

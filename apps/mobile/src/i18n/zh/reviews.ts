@@ -6,6 +6,10 @@ export const reviews: Translation<typeof english> = {
   listTitle: "点评",
   status: { pending: "进行中", done: "已完成", failed: "失败" },
   ready: { review: "合身点评已完成", compare: "AI 对比已完成" },
+  failed: {
+    review: "合身点评失败了，可以在试衣记录里重试。",
+    compare: "AI 对比失败了，可以在对比页重试。",
+  },
   comparedRounds: "第 {{earlier}} 次与第 {{later}} 次",
   quota: {
     loading: "正在查询…",
@@ -35,7 +39,7 @@ export const reviews: Translation<typeof english> = {
     },
     notice: "只有勾选的内容会发送给外部 AI 服务 {{providerName}}。",
     noticeWithoutProvider: "只有勾选的内容会发送给外部 AI 服务。",
-    nothingSelected: "请至少勾选一张照片或一项信息。",
+    nothingSelected: "点评至少需要一张照片或一项信息。",
     tooLarge: "文字太多，无法一次发送。请取消勾选最长的几项。",
     offline: "没有网络连接，内容没有发出。请联网后重试。",
     send: "发送",
@@ -66,7 +70,8 @@ export const reviews: Translation<typeof english> = {
   result: {
     banner: "以下是需要在衣服上验证的线索，不是结论。",
     emptySection: "这一项没有内容。",
-    noSuggestions: "点评没有提出问题。如果你自己发现了问题，可以添加到这次试衣里。",
+    noSuggestions: "点评没有提出问题，请以衣服的实际情况为准。",
+    addIssue: "自己添加问题",
     acceptedCount: "已采纳 {{count}}/{{total}}",
     accept: "采纳",
     accepted: "已采纳",

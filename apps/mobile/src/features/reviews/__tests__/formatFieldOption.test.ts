@@ -30,12 +30,13 @@ it.each(REVIEW_FIELD_NAMES)("shows exactly the texts that selecting %s sends", (
 it.each([
   [{ garmentType: "dress", sizeCut: "14" }, "Dress · 14"],
   [{ fabrics: [{ name: "Linen", stretchPct: 0 }] }, "Linen · 0% stretch"],
+  [{ fabrics: [{ name: "Linen" }, { name: "Silk" }] }, "• Linen\n• Silk"],
   [{ measurements: [{ label: "bustGirth", value: 39.5, unit: "in" }] }, "Bust 39½″"],
   [
     { history: [{ change: "Dart", result: "worsened", isReverted: true }] },
     "Dart · Worse · Undone",
   ],
-])("formats %j as %s", (fields, expectedText) => {
+])("formats %j as %j", (fields, expectedText) => {
   expect(formatRounds(fields)).toBe(expectedText);
 });
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { completeReview } from "@/domain/reviews";
-import { buildFitting, buildPhoto, buildRecords, buildReview } from "@test/builders";
+import { buildFitting, buildIssue, buildPhoto, buildRecords, buildReview } from "@test/builders";
 import type { FakeServices } from "@test/createFakeServices";
 import { createJsonResponse, deferNextReview, REVIEW_CONTENT } from "@test/fakes/fakeApiTransport";
 import { openFitting, pressButton, pressControl } from "@test/renderApp";
@@ -41,6 +41,17 @@ describe("request sheet", () => {
 
     await pressControl("checkbox", /^Garment and size/);
 
+    expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+  });
+
+  it("disables Send when the selected text exceeds the server's limit", async () => {
+    const description = "褶".repeat(20_000);
+    const issues = ["1", "2", "3", "4", "5"].map((id) => buildIssue({ id, description }));
+    await openFitting({ ...buildFittingRecords(), issues });
+
+    await pressButton("Request review");
+
+    expect(await screen.findByText(/^That is too much text/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
   });
 
@@ -183,6 +194,15 @@ describe("finished review", () => {
 
     expect(screen.getByText("Garment and size")).toBeOnTheScreen();
     expect(screen.getByRole("img", { name: "1 photo" })).toBeOnTheScreen();
+  });
+
+  it("accepts a suggestion that is edited and saved", async () => {
+    await openFinishedReview();
+    await pressButton("Edit: Front armhole gapes");
+
+    await pressButton("Save");
+
+    expect(await screen.findByText("1 of 3 accepted")).toBeOnTheScreen();
   });
 
   it("reopens a dismissed suggestion on Undo", async () => {

@@ -2,7 +2,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Banner, Chip, ChipGroup, Column, Screen, spacing, StitchLine } from "@/design-system";
+import {
+  Banner,
+  Chip,
+  ChipGroup,
+  Column,
+  Screen,
+  spacing,
+  StitchLine,
+  useAnnouncement,
+} from "@/design-system";
 import type { ProjectRecords } from "@/domain/journal";
 import type { Review } from "@/domain/schemas/review";
 
@@ -26,6 +35,7 @@ export function ReviewSections({ records, review }: ReviewSectionsProps): ReactE
   const { scrollRef, activeIndex, setSectionHeight, scrollToSection, handleScroll } =
     useSectionScroll();
   const sectionNames = review.kind === "compare" ? COMPARE_SECTION_NAMES : REVIEW_SECTION_NAMES;
+  useAnnouncement(t(`reviews.ready.${review.kind}`));
 
   function renderSection(name: SectionName): ReactElement {
     if (name === "issues") {

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Badge, Button, Card, Column, ListRow, Row, spacing, Text } from "@/design-system";
+import { Badge, Button, Card, Row, Text } from "@/design-system";
 import {
   acceptSuggestion,
   setSuggestionDecision,
@@ -14,6 +14,8 @@ import { joinDetails } from "@/i18n/formatters";
 import { useFormatters } from "@/i18n/LanguageProvider";
 import type { AppNavigation } from "@/navigation/types";
 import { useProjectUpdate } from "@/shared/hooks/useProjectUpdate";
+
+import { SuggestionHeader } from "./SuggestionHeader";
 
 interface SuggestionCardProps {
   projectId: string;
@@ -45,8 +47,8 @@ export function SuggestionCard({
 
   if (decision === "accepted") {
     return (
-      <Card style={styles.card}>
-        <ListRow
+      <Card>
+        <SuggestionHeader
           title={title}
           subtitle={joinDetails([formatBodyArea(area), confidenceLabel])}
           trailing={<Badge tone="success" icon="checkmark" label={t("reviews.result.accepted")} />}
@@ -56,10 +58,10 @@ export function SuggestionCard({
   }
   if (decision === "dismissed") {
     return (
-      <Card style={styles.card}>
-        <ListRow
+      <Card>
+        <SuggestionHeader
           title={title}
-          titleColor="textTertiary"
+          isMuted
           subtitle={joinDetails([formatBodyArea(area), t("reviews.result.dismissed")])}
           trailing={
             <Button
@@ -73,48 +75,44 @@ export function SuggestionCard({
     );
   }
   return (
-    <Card style={styles.card}>
-      <ListRow
+    <Card>
+      <SuggestionHeader
         title={title}
         subtitle={formatBodyArea(area)}
         trailing={<Badge tone="primary" label={confidenceLabel} />}
       />
-      <Column gap="md" style={styles.body}>
-        {description !== "" && (
-          <Text variant="secondary" color="textSecondary" selectable>
-            {description}
-          </Text>
-        )}
-        <Row wrap gap="sm">
-          <Button
-            {...getButtonProps(t("reviews.result.accept"))}
-            onPress={() =>
-              updateProject((records, context) => acceptSuggestion(records, reference, context))
-            }
-            style={styles.action}
-          />
-          <Button
-            {...getButtonProps(t("common.edit"))}
-            variant="secondary"
-            onPress={() =>
-              navigation.navigate("IssueEditor", { projectId, fittingId, suggestion: reference })
-            }
-            style={styles.action}
-          />
-          <Button
-            {...getButtonProps(t("reviews.result.dismiss"))}
-            variant="neutral"
-            onPress={() => changeDecision("dismissed")}
-            style={styles.action}
-          />
-        </Row>
-      </Column>
+      {description !== "" && (
+        <Text variant="secondary" color="textSecondary" selectable>
+          {description}
+        </Text>
+      )}
+      <Row wrap gap="sm">
+        <Button
+          {...getButtonProps(t("reviews.result.accept"))}
+          onPress={() =>
+            updateProject((records, context) => acceptSuggestion(records, reference, context))
+          }
+          style={styles.action}
+        />
+        <Button
+          {...getButtonProps(t("common.edit"))}
+          variant="secondary"
+          onPress={() =>
+            navigation.navigate("IssueEditor", { projectId, fittingId, suggestion: reference })
+          }
+          style={styles.action}
+        />
+        <Button
+          {...getButtonProps(t("reviews.result.dismiss"))}
+          variant="neutral"
+          onPress={() => changeDecision("dismissed")}
+          style={styles.action}
+        />
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: spacing.xs },
-  body: { paddingBottom: spacing.md },
   action: { flexGrow: 1, minWidth: "30%" },
 });

@@ -1,9 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner, Section } from "@/design-system";
 import { countSuggestions } from "@/domain/reviews";
 import type { Review } from "@/domain/schemas/review";
+import type { AppNavigation } from "@/navigation/types";
 
 import { SuggestionCard } from "./SuggestionCard";
 
@@ -14,12 +16,20 @@ interface SuggestionsSectionProps {
 
 export function SuggestionsSection({ projectId, review }: SuggestionsSectionProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
+  const { fittingId } = review;
   const title = t("reviews.section.issues.title");
   const total = review.suggestedIssues.length;
   if (total === 0) {
     return (
       <Section title={title}>
-        <Banner message={t("reviews.result.noSuggestions")} />
+        <Banner
+          message={t("reviews.result.noSuggestions")}
+          action={{
+            label: t("reviews.result.addIssue"),
+            onPress: () => navigation.navigate("IssueEditor", { projectId, fittingId }),
+          }}
+        />
       </Section>
     );
   }
@@ -30,7 +40,7 @@ export function SuggestionsSection({ projectId, review }: SuggestionsSectionProp
         <SuggestionCard
           key={suggestionIndex}
           projectId={projectId}
-          fittingId={review.fittingId}
+          fittingId={fittingId}
           reference={{ reviewId: review.id, suggestionIndex }}
           suggestion={suggestion}
         />

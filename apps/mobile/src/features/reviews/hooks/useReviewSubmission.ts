@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +7,7 @@ import { v4 as createUuid } from "uuid";
 import { useToast } from "@/design-system";
 import { addPendingReview, discardUnfinishedReview } from "@/domain/reviews";
 import type { ReviewDraft, ReviewTarget } from "@/domain/reviewSelection";
+import type { AppNavigation } from "@/navigation/types";
 import { useServices } from "@/services/DeviceServices";
 import { useProjectUpdate } from "@/shared/hooks/useProjectUpdate";
 import { useStores } from "@/stores/AppStores";
@@ -33,6 +35,7 @@ export function useReviewSubmission({
   onSubmitted,
 }: SubmissionOptions): ReviewSubmission {
   const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
   const showToast = useToast();
   const services = useServices();
   const stores = useStores();
@@ -63,11 +66,14 @@ export function useReviewSubmission({
     });
   }
 
+  /** Shows the outcome as a toast if the user has left the result screen. */
   async function runAndAnnounceReview(reviewId: string, draft: ReviewDraft): Promise<void> {
     try {
       const dependencies = { services, stores, queryClient };
       const review = await runReview(dependencies, { projectId, reviewId, draft });
-      if (review?.status === "done") showToast({ message: t(`reviews.ready.${review.kind}`) });
+      if (!review || navigation.getState().routes.at(-1)?.name === "ReviewResult") return;
+      if (review.status === "done") showToast({ message: t(`reviews.ready.${review.kind}`) });
+      else showToast({ message: t(`reviews.failed.${review.kind}`), isError: true });
     } catch {
       showToast({ message: t("reviews.errorAdvice.saveFailed"), isError: true });
     }
