@@ -23,7 +23,8 @@ export function findNextFitting(
 
 /**
  * Deletes the fitting with its photos, issues, alterations, reviews and cards. If a round follows
- * it, its alterations and reversals move to the previous round and its ongoing issues to the next.
+ * it, its alterations and reversals move to the previous round, and its patternChanges and ongoing
+ * issues to the next.
  */
 export function deleteFitting(records: ProjectRecords, fittingId: string): ProjectRecords {
   const fitting = findById(records.fittings, fittingId);
@@ -50,7 +51,17 @@ function moveHistory(
   const alterations = records.alterations.flatMap((alteration) =>
     moveAlteration(alteration, fitting)
   );
-  return replaceAlterations({ ...records, issues }, alterations);
+  const fittings = records.fittings.map((other) =>
+    other.previousFittingId === fitting.id
+      ? prependPatternChanges(other, fitting.patternChanges)
+      : other
+  );
+  return replaceAlterations({ ...records, fittings, issues }, alterations);
+}
+
+function prependPatternChanges(fitting: Fitting, earlierText: string): Fitting {
+  const texts = [earlierText, fitting.patternChanges].filter((text) => text.trim() !== "");
+  return { ...fitting, patternChanges: texts.join("\n") };
 }
 
 function moveAlteration(alteration: Alteration, { id, previousFittingId }: Fitting): Alteration[] {

@@ -3,6 +3,7 @@ import { listRoundAlterations } from "./alterations";
 import { deleteFitting, findNextFitting } from "./fittingDeletion";
 import type { ProjectRecords } from "./journal";
 import { filterByFitting, findById } from "./recordList";
+import { MAX_FREE_TEXT_LENGTH } from "./fields";
 
 const OWNED_ENTITY_TYPES = ["photos", "issues", "alterations", "reviews", "cards"] as const;
 
@@ -19,6 +20,8 @@ export interface FittingDeletionSummary {
    * share one pattern, so an alteration that moves there applies to all of them.
    */
   affectedRounds: number[];
+  /** Rounds whose patternChanges would exceed MAX_FREE_TEXT_LENGTH with the moved text. */
+  overlongRounds: number[];
 }
 
 /** Describes the effect of deleteFitting by comparing the records before and after it. */
@@ -46,6 +49,9 @@ export function summarizeFittingDeletion(
     ).length,
     affectedRounds: result.fittings
       .filter(({ id }) => joinTriedIds(records, id) !== joinTriedIds(result, id))
+      .map((fitting) => fitting.round),
+    overlongRounds: result.fittings
+      .filter((fitting) => fitting.patternChanges.length > MAX_FREE_TEXT_LENGTH)
       .map((fitting) => fitting.round),
   };
 }

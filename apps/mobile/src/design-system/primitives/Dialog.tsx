@@ -16,6 +16,8 @@ export interface DialogContent {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Omits the cancel button, for a message that offers no choice. */
+  isNotice?: boolean;
 }
 
 interface DialogProps extends DialogContent {
@@ -31,6 +33,7 @@ export function Dialog({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  isNotice,
   onConfirm,
   onCancel,
   children,
@@ -63,11 +66,13 @@ export function Dialog({
               variant={isDestructive ? "danger" : "primary"}
               onPress={onConfirm}
             />
-            <Button
-              label={cancelLabel ?? t("common.cancel")}
-              variant="neutral"
-              onPress={onCancel}
-            />
+            {!isNotice && (
+              <Button
+                label={cancelLabel ?? t("common.cancel")}
+                variant="neutral"
+                onPress={onCancel}
+              />
+            )}
           </Column>
         </ScrollView>
       </SafeAreaView>

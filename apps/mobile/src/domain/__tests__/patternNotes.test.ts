@@ -1,6 +1,7 @@
 import { buildFitting, buildProject, buildRecords } from "@test/builders";
 
 import { listPatternNotes } from "../patternNotes";
+import { deleteFitting } from "../fittingDeletion";
 
 const records = buildRecords({
   project: buildProject({ basePatternChanges: "Graded 12 to 14 at the hip" }),
@@ -50,4 +51,15 @@ describe("listPatternNotes", () => {
   it("omits blank text", () => {
     expect(listPatternNotes(records, "fitting-4")).toHaveLength(3);
   });
+});
+
+it("keeps the text of a deleted middle round", () => {
+  const fittings = buildFittingChain(3).map((fitting) => ({
+    ...fitting,
+    patternChanges: `Change ${fitting.round}`,
+  }));
+
+  const result = deleteFitting(buildRecords({ fittings }), "fitting-2");
+
+  expect(listPatternNotes(result, "fitting-3")).toEqual(["Change 1", "Change 2\nChange 3"]);
 });

@@ -14,7 +14,6 @@ export function describeDeletion(t: TFunction, records: ProjectRecords, fitting:
     restoredAlterationCount,
     movedIssueCount,
     reopenedIssueCount,
-    affectedRounds,
   } = summarizeFittingDeletion(records, fitting.id);
   const previousRound = findById(records.fittings, fitting.previousFittingId)?.round;
   const nextRound = findNextFitting(records.fittings, fitting.id)?.round;
@@ -33,6 +32,9 @@ export function describeDeletion(t: TFunction, records: ProjectRecords, fitting:
             count: movedAlterationCount,
             round: previousRound,
           })),
+    fitting.patternChanges.trim() !== "" &&
+      nextRound !== undefined &&
+      t("fittings.deletion.textMoves", { round: nextRound }),
     movedIssueCount > 0 &&
       nextRound !== undefined &&
       t("fittings.deletion.issuesMove", { count: movedIssueCount, round: nextRound }),
@@ -40,11 +42,21 @@ export function describeDeletion(t: TFunction, records: ProjectRecords, fitting:
       t("fittings.deletion.changesRestored", { count: restoredAlterationCount }),
     reopenedIssueCount > 0 && t("fittings.deletion.issuesReopen", { count: reopenedIssueCount }),
     records.project.wearableFittingId === fitting.id && t("fittings.deletion.wearableCleared"),
-    affectedRounds.length > 0 &&
-      t("fittings.deletion.affectedRounds", {
-        count: affectedRounds.length,
-        rounds: affectedRounds.join(separator),
-      }),
   ];
   return paragraphs.filter(Boolean).join("\n\n");
+}
+
+/** Returns why deleting the fitting would falsify or lose another round's changes, or null if it would not. */
+export function describeDeletionConflict(
+  t: TFunction,
+  records: ProjectRecords,
+  fitting: Fitting
+): string | null {
+  const {
+    affectedRounds: [affectedRound],
+    overlongRounds: [overlongRound],
+  } = summarizeFittingDeletion(records, fitting.id);
+  if (affectedRound) return t("fittings.deletion.branchConflict", { round: affectedRound });
+  if (overlongRound) return t("fittings.deletion.lengthConflict", { round: overlongRound });
+  return null;
 }

@@ -62,10 +62,12 @@ export const fittings = {
     issuesReopen_one: "{{count}} earlier issue is open again.",
     issuesReopen_other: "{{count}} earlier issues are open again.",
     wearableCleared: "The project will have no wearable round.",
-    affectedRounds_one:
-      "Careful: round {{rounds}} does not follow this one, but will be listed as sewn with its changes.",
-    affectedRounds_other:
-      "Careful: rounds {{rounds}} do not follow this one, but will be listed as sewn with its changes.",
+    textMoves: "Its written pattern changes move to round {{round}}.",
+    conflictTitle: "Round {{round}} is still needed",
+    branchConflict:
+      "A later round was sewn with its changes and round {{round}} was not. Without it, the two cannot be told apart. Delete those changes or the rounds that follow it first.",
+    lengthConflict:
+      "Its written pattern changes would move to round {{round}}, which has no room for them. Shorten either text first.",
     done: "Fitting deleted",
   },
 } as const;

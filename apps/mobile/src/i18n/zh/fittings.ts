@@ -56,7 +56,12 @@ export const fittings: Translation<typeof english> = {
     changesRestored_other: "这次撤回的 {{count}} 项改动将重新生效。",
     issuesReopen_other: "之前的 {{count}} 个问题将恢复为待解决。",
     wearableCleared: "项目将不再有可穿版本。",
-    affectedRounds_other: "请注意：第 {{rounds}} 次试衣并未接续这一次，但也会显示为包含这些改动。",
+    textMoves: "文字记录的纸样改动会移到第 {{round}} 次试衣。",
+    conflictTitle: "第 {{round}} 次试衣还不能删除",
+    branchConflict:
+      "后续试衣用到了它的改动，而第 {{round}} 次试衣没有。删除后两者将无法区分。请先删除这些改动或接续它的试衣。",
+    lengthConflict:
+      "文字记录的纸样改动需要移到第 {{round}} 次试衣，但那里已放不下。请先缩短其中一段文字。",
     done: "试衣已删除",
   },
 };

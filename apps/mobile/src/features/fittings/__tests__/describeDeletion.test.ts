@@ -11,7 +11,7 @@ import {
   buildReview,
 } from "@test/builders";
 
-import { describeDeletion } from "../describeDeletion";
+import { describeDeletion, describeDeletionConflict } from "../describeDeletion";
 
 function listParagraphs(round: number, fields: Partial<ProjectRecords>): string[] {
   const records = buildRecords({ fittings: buildFittingChain(2), ...fields });
@@ -49,11 +49,31 @@ it("says what is rolled back when no round follows", () => {
   ]);
 });
 
-it("warns when the moved changes would reach a round of another branch", () => {
-  const branch = buildFitting({ id: "fitting-4", round: 4, previousFittingId: "fitting-1" });
-  const paragraphs = listParagraphs(2, {
-    fittings: [...buildFittingChain(3), branch],
-    alterations: [buildAlteration({ fittingId: "fitting-2" })],
+describe("describeDeletionConflict for round 2 of 3", () => {
+  function describeConflict(fittings) {
+    const records = buildRecords({
+      fittings,
+      alterations: [buildAlteration({ fittingId: "fitting-2" })],
+    });
+    return describeDeletionConflict(createI18n("en").t, records, fittings[1]);
+  }
+
+  it("finds none in a single chain", () => {
+    expect(describeConflict(buildFittingChain(3))).toBeNull();
   });
-  expect(paragraphs.at(-1)).toMatch(/^Careful: round 4 does not follow this one/);
+
+  it("names a round of another branch that the moved changes would reach", () => {
+    const branch = buildFitting({ id: "fitting-4", round: 4, previousFittingId: "fitting-1" });
+
+    expect(describeConflict([...buildFittingChain(3), branch])).toContain("round 4 was not");
+  });
+
+  it("names a round that has no room for the moved text", () => {
+    const fittings = buildFittingChain(3).map((fitting) => ({
+      ...fitting,
+      patternChanges: "a".repeat(10_000),
+    }));
+
+    expect(describeConflict(fittings)).toContain("round 3, which has no room");
+  });
 });

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Text, type SheetAction } from "@/design-system";
+import { Text, useConfirmation, type SheetAction } from "@/design-system";
 import { deleteFitting } from "@/domain/fittingDeletion";
 import { findById } from "@/domain/recordList";
 import { joinDetails } from "@/i18n/formatters";
@@ -11,7 +11,7 @@ import type { AppNavigation } from "@/navigation/types";
 import { ScreenHeader } from "@/shared/components/ScreenHeader";
 import { useRecordDeletion } from "@/shared/hooks/useRecordDeletion";
 
-import { describeDeletion } from "../describeDeletion";
+import { describeDeletion, describeDeletionConflict } from "../describeDeletion";
 import type { FittingProps } from "./FittingProps";
 
 /** The round's title and menu, above a line with its date, its fabric and, for a branch, its origin. */
@@ -20,10 +20,31 @@ export function FittingHeader({ records, fitting }: FittingProps): ReactElement 
   const { formatDate } = useFormatters();
   const navigation = useNavigation<AppNavigation>();
   const { projectId, id: fittingId, round } = fitting;
+  const requestConfirmation = useConfirmation();
   const requestDeletion = useRecordDeletion(projectId);
   const previousFitting = findById(records.fittings, fitting.previousFittingId);
 
   const title = t("vocabulary.round", { round });
+
+  async function confirmDeletion(): Promise<void> {
+    const conflict = describeDeletionConflict(t, records, fitting);
+    if (conflict !== null) {
+      await requestConfirmation({
+        title: t("fittings.deletion.conflictTitle", { round }),
+        message: conflict,
+        confirmLabel: t("common.close"),
+        isNotice: true,
+      });
+      return;
+    }
+    await requestDeletion({
+      title: t("fittings.deletion.title", { round }),
+      message: describeDeletion(t, records, fitting),
+      successMessage: t("fittings.deletion.done"),
+      update: (current) => deleteFitting(current, fittingId),
+    });
+  }
+
   const actions: SheetAction[] = [
     {
       label: t("fittings.detail.editFitting"),
@@ -34,13 +55,7 @@ export function FittingHeader({ records, fitting }: FittingProps): ReactElement 
       label: t("fittings.detail.deleteFitting"),
       icon: "trash-outline",
       isDestructive: true,
-      onPress: () =>
-        requestDeletion({
-          title: t("fittings.deletion.title", { round }),
-          message: describeDeletion(t, records, fitting),
-          successMessage: t("fittings.deletion.done"),
-          update: (current) => deleteFitting(current, fittingId),
-        }),
+      onPress: confirmDeletion,
     },
   ];
   return (
