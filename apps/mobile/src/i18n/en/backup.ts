@@ -11,6 +11,12 @@ export const backup = {
   keepOpen: "Keep Basteline open until this finishes.",
   shareFailed: "The file could not be shared. Check the phone’s free space and try again.",
   create: {
+    check: {
+      title: "Did you save the backup?",
+      message: "The phone does not tell Basteline whether the file was saved or sent.",
+      confirm: "Yes, it is saved",
+      cancel: "Not yet",
+    },
     title: "Back up with photos",
     screenTitle: "Backup",
     headline: "Your whole journal in one file",

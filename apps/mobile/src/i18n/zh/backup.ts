@@ -7,6 +7,12 @@ export const backup: Translation<typeof english> = {
   keepOpen: "完成前请不要关闭 Basteline。",
   shareFailed: "文件未能分享。请检查手机剩余空间后重试。",
   create: {
+    check: {
+      title: "备份保存好了吗？",
+      message: "手机不会告诉 Basteline 文件是否已保存或发送。",
+      confirm: "已保存",
+      cancel: "还没有",
+    },
     title: "备份记录和照片",
     screenTitle: "备份",
     headline: "全部记录，一个文件",

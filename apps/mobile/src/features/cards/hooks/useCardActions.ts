@@ -63,7 +63,7 @@ export function useCardActions(
     const uris = await createImages(pages);
     if (!uris) return "cancelled";
     const result = await shareSheet.shareFiles(uris, "image/png");
-    return result === "shared" ? "completed" : "cancelled";
+    return result === "cancelled" ? "cancelled" : "completed";
   }
 
   async function runAction(action: CardAction): Promise<void> {

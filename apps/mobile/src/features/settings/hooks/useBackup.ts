@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useToast } from "@/design-system";
+import { useConfirmation, useToast } from "@/design-system";
 import { BackupError } from "@/domain/backupError";
 import { deleteExports } from "@/services/backup/exportFiles";
 import { writeBackup } from "@/services/backup/writeBackup";
@@ -22,6 +22,7 @@ interface BackupFlow {
 export function useBackup(): BackupFlow {
   const { t } = useTranslation();
   const showToast = useToast();
+  const requestConfirmation = useConfirmation();
   const services = useServices();
   const { journalStore, preferencesStore } = useStores();
   const [isWriting, setIsWriting] = useState(false);
@@ -31,6 +32,15 @@ export function useBackup(): BackupFlow {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
+  function confirmBackupSaved(): Promise<boolean> {
+    return requestConfirmation({
+      title: t("backup.create.check.title"),
+      message: t("backup.create.check.message"),
+      confirmLabel: t("backup.create.check.confirm"),
+      cancelLabel: t("backup.create.check.cancel"),
+    });
+  }
+
   async function shareBackup(includesOriginals: boolean, signal: AbortSignal): Promise<void> {
     const zipUri = await writeBackup(services, journalStore.getState().journal, {
       includesOriginals,
@@ -39,6 +49,7 @@ export function useBackup(): BackupFlow {
     });
     const result = await services.shareSheet.shareFiles([zipUri], "application/zip");
     if (result === "cancelled") return deleteExports(services);
+    if (result === "unknown" && !(await confirmBackupSaved())) return;
     const lastBackupAt = services.clock.now().toISOString();
     // The backup has succeeded even if its date cannot be stored.
     await Promise.allSettled([preferencesStore.getState().updatePreferences({ lastBackupAt })]);

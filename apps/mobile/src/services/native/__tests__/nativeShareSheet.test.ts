@@ -21,7 +21,7 @@ it.each([
   ["ios", true, "shared"],
   ["ios", false, "cancelled"],
   ["android", true, "shared"],
-  ["android", false, "shared"],
+  ["android", false, "unknown"],
 ] as const)("on %s reports success=%s as %s", async (platform, success, expectedResult) => {
   jest.replaceProperty(Platform, "OS", platform);
   jest.mocked(Share.open).mockResolvedValue({ success, message: "" });
