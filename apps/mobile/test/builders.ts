@@ -150,6 +150,7 @@ export function buildCard(fields: Partial<Card> = {}): Card {
     amountDisplay: "asEntered",
     issueIds: [],
     alterationIds: [],
+    includePatternNotes: false,
     photoIds: [],
     hideFabric: false,
     hidePrivate: true,

@@ -53,7 +53,8 @@ export interface CardContent {
   issues: CardIssue[];
   fabrics: CardFabric[];
   fabricNotes: string[];
-  notes: Record<"patternChanges" | "fitting" | "project", string>;
+  patternNotes: string[];
+  notes: Record<"fitting" | "project", string>;
 }
 
 /** Applies the selection and privacy rules. It copies named fields only, so a new field stays private. */
@@ -91,9 +92,10 @@ export function buildCardContent(records: ProjectRecords, settings: CardSettings
       isUsedInRound: id === fitting.fabricId,
     })),
     fabricNotes: hideFabric ? [] : listShareableFabricNotes(records, fitting),
+    patternNotes: selection.patternNotes,
     notes: hidePrivate
-      ? { patternChanges: "", fitting: "", project: "" }
-      : { patternChanges: fitting.patternChanges, fitting: fitting.notes, project: project.notes },
+      ? { fitting: "", project: "" }
+      : { fitting: fitting.notes, project: project.notes },
   };
 }
 

@@ -7,6 +7,7 @@ import type { Alteration } from "./schemas/alteration";
 import { cardSchema, type Card } from "./schemas/card";
 import type { Issue } from "./schemas/issue";
 import type { Photo } from "./schemas/photo";
+import { listPatternNotes } from "./patternNotes";
 
 const cardSettingsSchema = cardSchema.omit({ id: true, projectId: true, createdAt: true });
 
@@ -21,6 +22,7 @@ export interface CardDraft extends CardSettings {
 export interface CardItems {
   issues: Issue[];
   alterations: Alteration[];
+  patternNotes: string[];
   photos: Photo[];
 }
 
@@ -37,21 +39,24 @@ export function listAvailableItems(
   return {
     issues: audience === "community" ? [] : listIssues(records, fittingId),
     alterations: [...alterations],
+    patternNotes: audience === "customer" ? [] : listPatternNotes(records, fittingId),
     photos: filterByFitting(records.photos, fittingId),
   };
 }
 
 export function listSelectedItems(records: ProjectRecords, settings: CardSettings): CardItems {
-  const { issues, alterations, photos } = listAvailableItems(records, settings);
+  const { issues, alterations, patternNotes, photos } = listAvailableItems(records, settings);
   return {
     issues: issues.filter(({ id }) => settings.issueIds.includes(id)),
     alterations: alterations.filter(({ id }) => settings.alterationIds.includes(id)),
+    patternNotes: settings.includePatternNotes ? patternNotes : [],
     photos: photos.filter(({ id }) => settings.photoIds.includes(id)),
   };
 }
 
-export function countItems({ issues, alterations, photos }: CardItems): number {
-  return issues.length + alterations.length + photos.length;
+/** The pattern notes are selected together, so they count as one item. */
+export function countItems({ issues, alterations, patternNotes, photos }: CardItems): number {
+  return issues.length + alterations.length + Math.min(1, patternNotes.length) + photos.length;
 }
 
 /** Selects everything except the issues that were closed before the fitting. */
@@ -76,6 +81,7 @@ export function createDefaultSettings(
     amountDisplay: "asEntered",
     issueIds: currentIssues.map(({ id }) => id),
     alterationIds: alterations.map(({ id }) => id),
+    includePatternNotes: true,
     photoIds: photos.map(({ id }) => id),
     hideFabric: false,
     hidePrivate: true,

@@ -11,6 +11,8 @@ export const cardSchema = z.object({
   amountDisplay: z.enum(["asEntered", "metric", "inches"]),
   issueIds: z.array(idSchema),
   alterationIds: z.array(idSchema),
+  /** Whether the changes written as free text are selected. */
+  includePatternNotes: z.boolean(),
   photoIds: z.array(idSchema),
   hideFabric: z.boolean(),
   hidePrivate: z.boolean(),

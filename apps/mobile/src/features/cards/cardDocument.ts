@@ -65,13 +65,13 @@ export function createCardDocument(content: CardContent): CardDocument {
   const titles = t("cards.content.section", { returnObjects: true });
   const sections: CardSection[] = [
     { title: titles.tried, entries: formatChanges(changes.tried) },
+    { title: titles.patternChanges, entries: content.patternNotes.flatMap(formatNote) },
     { title: titles.reverted, entries: formatChanges(changes.reverted) },
     { title: titles.untried, entries: formatChanges(changes.untried) },
     { title: titles.openIssues, entries: formatIssues(true) },
     { title: titles.closedIssues, entries: formatIssues(false) },
     { title: titles.fabrics, entries: content.fabrics.map((fabric) => formatFabric(fabric, t)) },
     { title: titles.fabricNotes, entries: content.fabricNotes.flatMap(formatNote) },
-    { title: titles.patternChanges, entries: formatNote(notes.patternChanges) },
     { title: titles.fittingNotes, entries: formatNote(notes.fitting) },
     { title: titles.projectNotes, entries: formatNote(notes.project) },
   ];

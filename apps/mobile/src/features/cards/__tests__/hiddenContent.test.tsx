@@ -88,6 +88,7 @@ const settingsArbitrary: fc.Arbitrary<CardSettings> = fc.record({
   photoIds: fc.subarray(["front", "back"]),
   hideFabric: fc.boolean(),
   hidePrivate: fc.boolean(),
+  includePatternNotes: fc.boolean(),
 });
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 100 };
 
@@ -108,7 +109,8 @@ function listAllowedTextTokens(settings: CardSettings): string[] {
     ...tokensByAudience[settings.audience],
     ...settings.alterationIds,
     ...(settings.hideFabric ? [] : ["fabricName", "fiber", "fabricNote"]),
-    ...(settings.hidePrivate ? [] : ["projectNotes", "fittingNotes", "patternChanges"]),
+    ...(settings.hidePrivate ? [] : ["projectNotes", "fittingNotes"]),
+    ...(settings.includePatternNotes && settings.audience !== "customer" ? ["patternChanges"] : []),
   ];
 }
 

@@ -40,7 +40,7 @@ export function SelectionSheet({
   const { t } = useTranslation();
   const { language } = useFormatters();
   const { describeAlteration } = useAlterationLines(records.fittings);
-  const { issues, alterations, photos } = listAvailableItems(records, settings);
+  const { issues, alterations, patternNotes, photos } = listAvailableItems(records, settings);
   const { audience, issueIds, alterationIds, photoIds } = settings;
 
   function formatAlterationSubtitle(alteration: Alteration): string {
@@ -100,6 +100,17 @@ export function SelectionSheet({
           ))}
         </ListCard>
       </SelectionGroup>
+      {patternNotes.length > 0 && (
+        <ListCard>
+          <CheckboxRow
+            title={t("cards.content.section.patternChanges")}
+            subtitle={joinDetails(patternNotes)}
+            subtitleLineCount={2}
+            value={settings.includePatternNotes}
+            onChange={(includePatternNotes) => onChange({ includePatternNotes })}
+          />
+        </ListCard>
+      )}
       <SelectionGroup
         title={t("cards.selection.issues")}
         items={issues}
