@@ -37,3 +37,4 @@ export * from "./theme/tokens";
 export * from "./theme/typography";
 export * from "./theme/useTheme";
 export * from "./useAnnouncement";
+export * from "./useHardwareBack";

@@ -31,6 +31,7 @@ import { useStores } from "@/stores/AppStores";
 import { getInitialState } from "./initialState";
 import { DarkScreenLayout, ScreenLayout } from "./ScreenLayout";
 import {
+  COMPARE_OPTIONS,
   createHeaderOptions,
   EDITOR_OPTIONS,
   PHOTO_EDITOR_OPTIONS,
@@ -68,7 +69,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="FittingDetail" component={FittingDetailScreen} />
           <Stack.Screen name="ReviewResult" component={ReviewResultScreen} />
           <Stack.Screen name="CopyProject" component={CopyProjectScreen} />
-          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="Compare" component={CompareScreen} options={COMPARE_OPTIONS} />
           <Stack.Screen name="CardBuilder" component={CardBuilderScreen} />
           <Stack.Screen name="FitGuide" component={FitGuideScreen} />
           <Stack.Screen name="FitGuideEntry" component={FitGuideEntryScreen} />

@@ -40,3 +40,6 @@ export const PHOTO_VIEWER_OPTIONS: NativeStackNavigationOptions = {
 export const PHOTO_EDITOR_OPTIONS: NativeStackNavigationOptions = {
   presentation: "fullScreenModal",
 };
+
+/** A back swipe from anywhere on the screen would compete with the photo slider. */
+export const COMPARE_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };

@@ -1,12 +1,13 @@
 import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { BackHandler, Keyboard, Platform } from "react-native";
+import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Column } from "./Stack";
 import { Text } from "./Text";
 import { useSheetProps } from "./useSheetProps";
 import { spacing } from "../theme/tokens";
+import { useHardwareBack } from "../useHardwareBack";
 
 interface SheetProps {
   title: string;
@@ -28,14 +29,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     sheetRef.current?.present();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <BottomSheetModal ref={sheetRef} {...sheetProps} onDismiss={onClose}>

@@ -2,7 +2,15 @@ import { useNavigation, usePreventRemove, type NavigationAction } from "@react-n
 import { useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, IconButton, playHaptic, useConfirmation } from "@/design-system";
+import {
+  Button,
+  ColorSchemeContext,
+  IconButton,
+  playHaptic,
+  useConfirmation,
+  useHardwareBack,
+  useTheme,
+} from "@/design-system";
 import type { AppNavigation } from "@/navigation/types";
 
 export interface EditorOptions {
@@ -22,6 +30,7 @@ export interface EditorState {
 /** Gives a screen the editor header (close, title, Save) and asks before unsaved input is lost. */
 export function useEditor({ title, isDirty, onSave, onCancel }: EditorOptions): EditorState {
   const { t } = useTranslation();
+  const { scheme } = useTheme();
   const navigation = useNavigation<AppNavigation>();
   const requestConfirmation = useConfirmation();
   const [saveStatus, setSaveStatus] = useState<"idle" | "saving" | "failed">("idle");
@@ -49,27 +58,35 @@ export function useEditor({ title, isDirty, onSave, onCancel }: EditorOptions): 
         isSavingRef.current = false;
       }
     }
+    // The header renders outside the screen's layout, which can override the scheme.
     navigation.setOptions({
       title,
       headerLeft: () => (
-        <IconButton
-          icon="close"
-          label={t("common.close")}
-          isDisabled={isSaving}
-          onPress={() => navigation.goBack()}
-        />
+        <ColorSchemeContext value={scheme}>
+          <IconButton
+            icon="close"
+            label={t("common.close")}
+            isDisabled={isSaving}
+            onPress={() => navigation.goBack()}
+          />
+        </ColorSchemeContext>
       ),
       headerRight: () => (
-        <Button
-          variant="text"
-          size="small"
-          label={t("common.save")}
-          isDisabled={isSaving}
-          onPress={handleSave}
-        />
+        <ColorSchemeContext value={scheme}>
+          <Button
+            variant="text"
+            size="small"
+            label={t("common.save")}
+            isDisabled={isSaving}
+            onPress={handleSave}
+          />
+        </ColorSchemeContext>
       ),
     });
-  }, [navigation, title, isSaving, t]);
+  }, [navigation, title, isSaving, scheme, t]);
+
+  // Leaving during a save would lose the input if the save fails.
+  useHardwareBack(null, isSaving);
 
   async function cancelEditing(action: NavigationAction): Promise<void> {
     const canLeave =

@@ -1,8 +1,8 @@
-import { useEffect, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { IconButton, Row, sizes, spacing, Text } from "@/design-system";
+import { IconButton, Row, sizes, spacing, Text, useHardwareBack } from "@/design-system";
 
 interface RecoveryHeaderProps {
   title: string;
@@ -18,14 +18,7 @@ export function RecoveryHeader({
 }: RecoveryHeaderProps): ReactElement {
   const { t } = useTranslation();
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      if (!isBackDisabled) onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isBackDisabled, onBack]);
+  useHardwareBack(isBackDisabled ? null : onBack);
 
   return (
     <Row style={styles.header}>

@@ -59,9 +59,7 @@ export function MarkerList({ records, photo }: MarkerListProps): ReactElement {
     >
       {photo.markers.map((marker) => {
         const issue = records.issues.find(({ markerId }) => markerId === marker.id);
-        const issueParams = issue
-          ? { fittingId: issue.fittingId, issueId: issue.id }
-          : { fittingId: photo.fittingId, markerId: marker.id };
+        const issueParams = issue ? { issueId: issue.id } : { markerId: marker.id };
         const name = t("photos.marker.name", { number: marker.n });
         const action = issue
           ? t("photos.viewer.openIssue", { title: issue.title })
@@ -70,7 +68,13 @@ export function MarkerList({ records, photo }: MarkerListProps): ReactElement {
           <Touchable
             key={marker.id}
             aria-label={[name, marker.label, action].filter(Boolean).join(", ")}
-            onPress={() => navigation.navigate("IssueEditor", { projectId, ...issueParams })}
+            onPress={() =>
+              navigation.navigate("IssueEditor", {
+                projectId,
+                fittingId: photo.fittingId,
+                ...issueParams,
+              })
+            }
             style={[styles.card, { maxWidth }]}
           >
             <NumberPin number={marker.n} />

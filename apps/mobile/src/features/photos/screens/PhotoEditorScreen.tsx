@@ -30,8 +30,7 @@ export function PhotoEditorScreen({ navigation, route }: ScreenProps<"PhotoEdito
 
   async function saveEdit(edit: PhotoEdit): Promise<void> {
     await savePhotoEdit(stores, services, { projectId, photo, edit });
-    // Android's back button can close the editor during the save.
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
     showToast({ message: t("photos.editor.saved") });
   }
 
