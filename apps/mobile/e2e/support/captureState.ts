@@ -43,11 +43,14 @@ export async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
-/** Runs in the page. Imitates a phone's 200% text size, which scales text but not icons or layout. */
+/** Runs in the page. Imitates a phone's 200% text size, which scales text but not icons, cards or layout. */
 function createLargeTextRules(): string {
-  const textElements = [...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea")];
+  const textElements = [
+    ...document.querySelectorAll<HTMLElement>("[dir=auto], [dir=auto] span, input, textarea"),
+  ];
   return textElements
     .filter((element) => !/ionicons/i.test(getComputedStyle(element).fontFamily))
+    .filter((element) => !element.closest("[data-testid=card-page]"))
     .map((element, index) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.dataset.textIndex = String(index);

@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     justifyContent: "center",
+    paddingVertical: spacing.sm,
     marginBottom: -spacing.md,
   },
   actionLabel: { textDecorationLine: "underline" },

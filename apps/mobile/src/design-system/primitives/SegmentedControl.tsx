@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { playHaptic } from "../haptics";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-import { radii, sizes, spacing } from "../theme/tokens";
+import { radii, sizes } from "../theme/tokens";
 import { createStyles } from "../theme/useTheme";
 
 export interface Option<Value> {
@@ -76,7 +76,7 @@ const useStyles = createStyles((colors) => ({
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radii.input - 2,
   },
   selectedSegment: { backgroundColor: colors.thumb, boxShadow: `0 1px 3px ${colors.shadow}` },
