@@ -3,12 +3,9 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import type { ProjectRecords } from "@/domain/journal";
 
 import type { FakeServices } from "./createFakeServices";
-import { deferListBatching } from "./deferListBatching";
 import { flushTasks, openFitting, pressButton } from "./renderApp";
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
-
-beforeEach(deferListBatching);
 
 /** Launches the app and starts a card of round 1. */
 export async function openCardBuilder(records: ProjectRecords): Promise<FakeServices> {

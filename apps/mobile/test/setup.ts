@@ -1,5 +1,7 @@
 import { configure } from "@testing-library/react-native";
 
+import { deferListBatching } from "./deferListBatching";
+
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock")
 );
@@ -16,3 +18,5 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 }));
 
 configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(deferListBatching);

@@ -1,5 +1,6 @@
 import type { ProjectRecords } from "./journal";
-import { filterByFitting, findById } from "./recordList";
+import { findById } from "./recordList";
+import { findLatestReview } from "./reviews";
 import type { Fitting } from "./schemas/fitting";
 import type { Fabric } from "./schemas/project";
 import { normalizeSearchText } from "./searchText";
@@ -9,10 +10,7 @@ import { normalizeSearchText } from "./searchText";
  * fabric. A review sees the round's fabric in the photos, and may be older than a fabric's private flag.
  */
 export function listShareableFabricNotes(records: ProjectRecords, fitting: Fitting): string[] {
-  const reviews = filterByFitting(records.reviews, fitting.id).filter(
-    (review) => review.kind === "review" && review.status === "done"
-  );
-  const notes = reviews.at(-1)?.fabricNotes ?? [];
+  const notes = findLatestReview(records, fitting.id)?.fabricNotes ?? [];
   const privateFabrics = records.project.fabrics.filter((fabric) => fabric.isPrivate);
   if (privateFabrics.length === 0) return notes;
 

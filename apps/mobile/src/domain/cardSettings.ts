@@ -2,12 +2,12 @@ import { listAlterationsAfterFitting, listTriedAlterations } from "./alterationH
 import type { Language } from "./fields";
 import { findFollowUpResult, listChainIssues, listIssuesOpenAtFitting } from "./issueHistory";
 import type { ActionContext, ProjectRecords } from "./journal";
+import { listPatternNotes } from "./patternNotes";
 import { filterByFitting, findById } from "./recordList";
 import type { Alteration } from "./schemas/alteration";
 import { cardSchema, type Card } from "./schemas/card";
 import type { Issue } from "./schemas/issue";
 import type { Photo } from "./schemas/photo";
-import { listPatternNotes } from "./patternNotes";
 
 const cardSettingsSchema = cardSchema.omit({ id: true, projectId: true, createdAt: true });
 

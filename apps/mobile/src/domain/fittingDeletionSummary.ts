@@ -1,9 +1,9 @@
 import { listTriedAlterations } from "./alterationHistory";
 import { listRoundAlterations } from "./alterations";
+import { MAX_FREE_TEXT_LENGTH } from "./fields";
 import { deleteFitting, findNextFitting } from "./fittingDeletion";
 import type { ProjectRecords } from "./journal";
 import { filterByFitting, findById } from "./recordList";
-import { MAX_FREE_TEXT_LENGTH } from "./fields";
 
 const OWNED_ENTITY_TYPES = ["photos", "issues", "alterations", "reviews", "cards"] as const;
 

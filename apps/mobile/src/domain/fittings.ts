@@ -4,6 +4,7 @@ import { listEarlierIssues } from "./issueHistory";
 import type { ActionContext, ProjectRecords } from "./journal";
 import { patchProject } from "./projects";
 import { filterByFitting, findById, patchById, upsertById } from "./recordList";
+import { findLatestReview } from "./reviews";
 import type { Fitting, FittingDetails } from "./schemas/fitting";
 
 /** Updates the fitting, or creates it as the project's next round. */
@@ -46,10 +47,7 @@ export function setWearableFitting(
 
 /** Returns the next-fitting guidance of the fitting's latest completed review. */
 export function listNextSteps(records: ProjectRecords, fittingId: string): string[] {
-  const reviews = filterByFitting(records.reviews, fittingId).filter(
-    (review) => review.kind === "review" && review.status === "done"
-  );
-  return reviews.at(-1)?.nextSteps ?? [];
+  return findLatestReview(records, fittingId)?.nextSteps ?? [];
 }
 
 /** Whether the fitting has no text, no record of its own and no earlier issue to check. */

@@ -1,7 +1,7 @@
 import { createIssue } from "./issues";
 import type { ActionContext, Journal, ProjectRecords } from "./journal";
 import { putProject } from "./projects";
-import { findById, patchById, removeById } from "./recordList";
+import { filterByFitting, findById, patchById, removeById } from "./recordList";
 import type { Review, ReviewContent, ReviewErrorCode, SuggestedIssue } from "./schemas/review";
 
 export type ReviewRequestFields = Pick<
@@ -96,6 +96,13 @@ export function deleteReview(records: ProjectRecords, reviewId: string): Project
 export function discardUnfinishedReview(records: ProjectRecords, reviewId: string): ProjectRecords {
   const isDone = findById(records.reviews, reviewId)?.status === "done";
   return isDone ? records : deleteReview(records, reviewId);
+}
+
+/** Returns the fitting's latest completed review, ignoring comparisons. */
+export function findLatestReview(records: ProjectRecords, fittingId: string): Review | undefined {
+  return filterByFitting(records.reviews, fittingId)
+    .filter((review) => review.kind === "review" && review.status === "done")
+    .at(-1);
 }
 
 export function countSuggestions(review: Review, decision: SuggestedIssue["decision"]): number {

@@ -18,8 +18,14 @@ export interface Formatters {
   formatDate: (calendarDate: string) => string;
   /** "Today", "Yesterday", "28 Dec", or with the year when more than six months from `now`. */
   formatRecentDate: (calendarDate: string, now: Date) => string;
+  /** The local date of an ISO timestamp, like formatDate. */
+  formatTimestampDate: (timestamp: string) => string;
   /** The local time of day, such as "16:00". */
   formatTime: (instant: Date) => string;
+  /** "Round 2", or "Before round 1" without a round. */
+  formatRound: (round: number | null | undefined) => string;
+  /** "20% stretch", "No stretch", or an empty string if the stretch is unknown. */
+  formatStretch: (stretchPct: number | null | undefined) => string;
   formatGarmentType: (garmentType: string) => string;
   formatBodyArea: (area: string) => string;
   formatMeasurementLabel: (label: string) => string;
@@ -62,7 +68,14 @@ export function createFormatters(t: TFunction, language: Language): Formatters {
       const isRecent = Math.abs(now.getTime() - date.getTime()) < SIX_MONTHS_MS;
       return (isRecent ? dayFormat : dateFormat).format(date);
     },
+    formatTimestampDate: (timestamp) => dateFormat.format(new Date(timestamp)),
     formatTime: (instant) => timeFormat.format(instant),
+    formatRound: (round) =>
+      round ? t("vocabulary.round", { round }) : t("vocabulary.beforeFirstRound"),
+    formatStretch(percent) {
+      if (percent === 0) return t("vocabulary.noStretch");
+      return percent ? t("vocabulary.stretchPercent", { percent }) : "";
+    },
     formatGarmentType: (garmentType) =>
       isListKey(GARMENT_TYPES, garmentType)
         ? t(`vocabulary.garmentType.${garmentType}`)

@@ -24,6 +24,8 @@ export function Screen({ actions, scrollRef, ...scrollProps }: ScreenProps): Rea
     <Column fill>
       <ScrollView
         ref={scrollRef}
+        // A keyboard can scroll content that has no control only if the view itself takes focus.
+        tabIndex={0}
         contentContainerStyle={[styles.content, { paddingBottom }]}
         {...scrollProps}
       />

@@ -65,7 +65,7 @@ export const darkColors: Colors = {
   error: "#EB8A7E",
   errorTint: "#2D1818",
   info: "#ABB9C6",
-  infoTint: "#1A1D22",
+  infoTint: "#232931",
   star: "#D9A441",
   sage: "#8B9A7D",
   sageTint: "#242920",

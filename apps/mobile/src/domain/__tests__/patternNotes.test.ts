@@ -1,7 +1,7 @@
-import { buildFitting, buildProject, buildRecords } from "@test/builders";
+import { buildFitting, buildFittingChain, buildProject, buildRecords } from "@test/builders";
 
-import { listPatternNotes } from "../patternNotes";
 import { deleteFitting } from "../fittingDeletion";
+import { listPatternNotes } from "../patternNotes";
 
 const records = buildRecords({
   project: buildProject({ basePatternChanges: "Graded 12 to 14 at the hip" }),

@@ -1,6 +1,6 @@
 import { languageSchema, type Language } from "../fields";
-import type { Issue } from "../schemas/issue";
 import { findGuideEntry } from "./guideEntries";
+import type { Issue } from "../schemas/issue";
 
 type IssueText = Pick<Issue, "title" | "area" | "description">;
 

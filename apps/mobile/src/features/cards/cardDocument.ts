@@ -70,7 +70,10 @@ export function createCardDocument(content: CardContent): CardDocument {
     { title: titles.untried, entries: formatChanges(changes.untried) },
     { title: titles.openIssues, entries: formatIssues(true) },
     { title: titles.closedIssues, entries: formatIssues(false) },
-    { title: titles.fabrics, entries: content.fabrics.map((fabric) => formatFabric(fabric, t)) },
+    {
+      title: titles.fabrics,
+      entries: content.fabrics.map((fabric) => formatFabric(fabric, t, formatters)),
+    },
     { title: titles.fabricNotes, entries: content.fabricNotes.flatMap(formatNote) },
     { title: titles.fittingNotes, entries: formatNote(notes.fitting) },
     { title: titles.projectNotes, entries: formatNote(notes.project) },
@@ -135,11 +138,9 @@ function formatIssue(issue: CardIssue, t: TFunction, formatters: Formatters): Ca
   return { ...entry, detail, body: collapseBlankLines(description) };
 }
 
-function formatFabric(fabric: CardFabric, t: TFunction): CardEntry {
+function formatFabric(fabric: CardFabric, t: TFunction, formatters: Formatters): CardEntry {
   const { name, fiber, weight, stretchPct, isUsedInRound } = fabric;
-  const stretch = stretchPct
-    ? t("projects.fabrics.stretchPercent", { percent: stretchPct })
-    : stretchPct === 0 && t("projects.fabrics.noStretch");
+  const stretch = formatters.formatStretch(stretchPct);
   const usage = isUsedInRound && t("cards.content.usedInRound");
   return { ...EMPTY_ENTRY, title: name, detail: joinDetails([fiber, weight, stretch, usage]) };
 }

@@ -17,9 +17,9 @@ export function describeDeletion(t: TFunction, records: ProjectRecords, fitting:
   } = summarizeFittingDeletion(records, fitting.id);
   const previousRound = findById(records.fittings, fitting.previousFittingId)?.round;
   const nextRound = findNextFitting(records.fittings, fitting.id)?.round;
-  const separator = t("projects.listSeparator");
+  const separator = t("common.listSeparator");
   const items = deletedCounts
-    .map(({ entityType, count }) => t(`projects.deletion.${entityType}`, { count }))
+    .map(({ entityType, count }) => t(`vocabulary.recordCount.${entityType}`, { count }))
     .join(separator);
   const paragraphs = [
     items === ""

@@ -31,12 +31,7 @@ function formatFields(fields: FittingFields, t: TFunction, formatters: Formatter
     joinDetails([formatGarmentType(fields.garmentType ?? ""), fields.sizeCut]),
     fields.patternSource,
     formatList(fabrics, ({ name, fiber, weight, stretchPct }) =>
-      joinDetails([
-        name,
-        fiber,
-        weight,
-        stretchPct !== undefined && t("reviews.request.stretch", { percent: stretchPct }),
-      ])
+      joinDetails([name, fiber, weight, formatters.formatStretch(stretchPct)])
     ),
     fields.patternChanges,
     joinDetails(markers.map(({ number, label }) => `${number} ${label}`.trim())),

@@ -14,6 +14,7 @@ export const common = {
   chooseDate: "Choose a date",
   openSettings: "Open Settings",
   other: "Other…",
+  listSeparator: ", ",
   today: "Today",
   yesterday: "Yesterday",
   rating: "Rating",

@@ -28,7 +28,6 @@ export const reviews = {
     expandValues: "Show in full",
     collapseValues: "Show less",
     roundPrefix: "Round {{round}}: ",
-    stretch: "{{percent}}% stretch",
     reverted: "Undone",
     empty: {
       title: "Nothing to send yet",
@@ -65,7 +64,6 @@ export const reviews = {
     nextSteps: { chip: "Next fitting", title: "For the next fitting" },
   },
   result: {
-    banner: "These are clues to verify on the garment, not conclusions.",
     emptySection: "Nothing to note here.",
     noSuggestions: "No issues were suggested. Trust what you see on the garment.",
     addIssue: "Add an issue yourself",

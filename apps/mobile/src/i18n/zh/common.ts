@@ -17,6 +17,7 @@ export const common: Translation<typeof english> = {
   chooseDate: "选择日期",
   openSettings: "打开系统设置",
   other: "其他…",
+  listSeparator: "、",
   today: "今天",
   yesterday: "昨天",
   rating: "评分",

@@ -31,7 +31,6 @@ export const reviews: Translation<typeof english> = {
     expandValues: "显示全文",
     collapseValues: "收起",
     roundPrefix: "第 {{round}} 次：",
-    stretch: "弹性 {{percent}}%",
     reverted: "已撤回",
     empty: {
       title: "还没有可发送的内容",
@@ -68,7 +67,6 @@ export const reviews: Translation<typeof english> = {
     nextSteps: { chip: "下次试衣", title: "下次试衣留意" },
   },
   result: {
-    banner: "以下是需要在衣服上验证的线索，不是结论。",
     emptySection: "这一项没有内容。",
     noSuggestions: "点评没有提出问题，请以衣服的实际情况为准。",
     addIssue: "自己添加问题",

@@ -8,6 +8,17 @@ export const vocabulary: Translation<typeof english> = {
   wearable: "可穿",
   size: "尺码 {{size}}",
   openIssueCount_other: "{{count}} 个待解决",
+  stretchPercent: "弹力 {{percent}}%",
+  noStretch: "无弹力",
+  cluesNotice: "以下是需要在衣服上验证的线索，不是结论。",
+  recordCount: {
+    fittings_other: "{{count}} 次试衣",
+    photos_other: "{{count}} 张照片",
+    issues_other: "{{count}} 个问题",
+    alterations_other: "{{count}} 项改动",
+    reviews_other: "{{count}} 份 AI 点评",
+    cards_other: "{{count}} 张卡片",
+  },
   exactAmount: "{{direction}} {{length}}",
   approximateAmount: "{{direction}}约 {{length}}",
   garmentType: {

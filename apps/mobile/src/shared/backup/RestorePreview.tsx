@@ -11,7 +11,6 @@ import {
   Text,
   useAnnouncement,
 } from "@/design-system";
-import { toCalendarDate } from "@/domain/calendarDate";
 import { isEmptyPlan } from "@/domain/restorePlan";
 import type { Project } from "@/domain/schemas/project";
 import { joinDetails } from "@/i18n/formatters";
@@ -27,12 +26,12 @@ const NAME_PAGE_SIZE = 100;
 
 export function RestorePreview({ exportedAt, plan }: PreparedRestore): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatTimestampDate } = useFormatters();
   const { addedProjects, skippedProjects, recoveredPhotoCount, missingPhotoCount } = plan;
   const title = t(
     isEmptyPlan(plan) ? "backup.restore.nothingTitle" : "backup.restore.previewTitle"
   );
-  const date = formatDate(toCalendarDate(new Date(exportedAt)));
+  const date = formatTimestampDate(exportedAt);
   useAnnouncement(title);
   return (
     <>

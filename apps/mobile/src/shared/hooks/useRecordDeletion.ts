@@ -9,6 +9,8 @@ export interface RecordDeletion {
   title: string;
   /** Says what goes and what stays. */
   message: string;
+  /** Defaults to "Delete". */
+  confirmLabel?: string;
   successMessage: string;
   update: ProjectUpdate;
 }
@@ -19,8 +21,7 @@ export function useRecordDeletion(projectId: string): (deletion: RecordDeletion)
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const updateProject = useProjectUpdate(projectId);
-  return async ({ title, message, successMessage, update }) => {
-    const confirmLabel = t("common.delete");
+  return async ({ title, message, confirmLabel = t("common.delete"), successMessage, update }) => {
     if (!(await requestConfirmation({ title, message, confirmLabel, isDestructive: true }))) return;
     if (await updateProject(update)) showToast({ message: successMessage });
   };

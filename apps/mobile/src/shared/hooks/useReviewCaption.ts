@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { toCalendarDate } from "@/domain/calendarDate";
 import { findById } from "@/domain/recordList";
 import type { Fitting } from "@/domain/schemas/fitting";
 import type { Review } from "@/domain/schemas/review";
@@ -10,15 +9,14 @@ import { useFormatters } from "@/i18n/LanguageProvider";
 /** Returns when the review was requested, after the two rounds if it is a comparison. */
 export function useReviewCaption(review: Review, fittings: readonly Fitting[]): string {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatters();
-  const createdAt = new Date(review.createdAt);
+  const { formatTimestampDate, formatTime } = useFormatters();
   const fitting = findById(fittings, review.fittingId);
   const compareFitting = findById(fittings, review.compareFittingId);
   return joinDetails([
     fitting &&
       compareFitting &&
       t("reviews.comparedRounds", { earlier: compareFitting.round, later: fitting.round }),
-    formatDate(toCalendarDate(createdAt)),
-    formatTime(createdAt),
+    formatTimestampDate(review.createdAt),
+    formatTime(new Date(review.createdAt)),
   ]);
 }

@@ -110,7 +110,9 @@ function listAllowedTextTokens(settings: CardSettings): string[] {
     ...settings.alterationIds,
     ...(settings.hideFabric ? [] : ["fabricName", "fiber", "fabricNote"]),
     ...(settings.hidePrivate ? [] : ["projectNotes", "fittingNotes"]),
-    ...(settings.includePatternNotes && settings.audience !== "customer" ? ["patternChanges"] : []),
+    ...(settings.includePatternNotes && settings.audience !== "customer"
+      ? ["basePatternChanges", "patternChanges"]
+      : []),
   ];
 }
 

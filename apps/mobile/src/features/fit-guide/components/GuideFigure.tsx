@@ -6,8 +6,8 @@ import { Column, createStyles, Icon, radii, Row, spacing, Text } from "@/design-
 import type { GuideEntryId } from "@/domain/fitGuide/GuideEntry";
 import { ViewAngleLabel } from "@/shared/photos/ViewAngleLabel";
 
-import { DIAGRAMS } from "../diagrams/diagrams";
 import { GuideDiagram } from "./GuideDiagram";
+import { DIAGRAMS } from "../diagrams/diagrams";
 
 /** The large diagram of an entry, with its view and a legend. */
 export function GuideFigure({ entryId }: { entryId: GuideEntryId }): ReactElement {

@@ -51,7 +51,7 @@ export function FitGuideEntryScreen({
       <Text variant="title" role="heading">
         {text.title}
       </Text>
-      <Banner tone="warning" icon="bulb-outline" message={t("reviews.result.banner")} />
+      <Banner tone="warning" icon="bulb-outline" message={t("vocabulary.cluesNotice")} />
       <NoteCard label={t("fitGuide.entry.symptom")} text={text.symptom} />
       <NoteCard label={t("fitGuide.entry.cause")} text={text.cause} />
       <GuideSteps entry={entry} />

@@ -20,7 +20,6 @@ import { useFormatters } from "@/i18n/LanguageProvider";
 import { AlterationRow } from "@/shared/components/AlterationRow";
 
 import type { AlterationFormValues } from "../alterationForm";
-import { formatRound } from "../formatRound";
 import { AlterationDescriptionField } from "./AlterationDescriptionField";
 import { AmountFields, PlacementFields } from "./AlterationFields";
 import { ReversalField } from "./ReversalField";
@@ -45,7 +44,7 @@ export function AlterationBlock({
   onRemove,
 }: AlterationBlockProps): ReactElement {
   const { t } = useTranslation();
-  const { formatPlacement } = useFormatters();
+  const { formatPlacement, formatRound } = useFormatters();
   const { control } = useFormContext<AlterationFormValues>();
   const input = useWatch({ control, name: `alterations.${index}` });
   const errors = useFormState({ control }).errors.alterations?.[index];
@@ -64,7 +63,7 @@ export function AlterationBlock({
         {(savedAlteration !== undefined || !isOnlyBlock) && (
           <Row style={styles.header}>
             <Text variant="overline" color="textTertiary" style={styles.round}>
-              {formatRound(t, findById(records.fittings, input.fittingId)?.round ?? null)}
+              {formatRound(findById(records.fittings, input.fittingId)?.round ?? null)}
             </Text>
             {!isOpen && (
               <IconButton

@@ -20,8 +20,6 @@ import type { FollowUpResult } from "@/domain/schemas/issue";
 import { joinDetails } from "@/i18n/formatters";
 import { useFormatters } from "@/i18n/LanguageProvider";
 
-import { formatRound } from "../formatRound";
-
 const RESULT_TONES: Record<FollowUpResult, Tone> = {
   worsened: "error",
   unchanged: "warning",
@@ -32,7 +30,7 @@ const RESULT_TONES: Record<FollowUpResult, Tone> = {
 /** The issue's changes and checks, round by round. */
 export function IssueHistory({ entries }: { entries: readonly IssueHistoryEntry[] }): ReactElement {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
+  const { formatAmount, formatRound } = useFormatters();
   const styles = useStyles();
   return (
     <Section title={t("issues.history.title")}>
@@ -46,7 +44,7 @@ export function IssueHistory({ entries }: { entries: readonly IssueHistoryEntry[
               </Column>
               <Column fill gap="xs" style={styles.entry}>
                 <Row wrap gap="sm" justify="space-between">
-                  <Text variant="bodyStrong">{formatRound(t, round)}</Text>
+                  <Text variant="bodyStrong">{formatRound(round)}</Text>
                   {isOrigin && <Badge tone="info" label={t("issues.history.found")} />}
                   {result && (
                     <Badge

@@ -8,6 +8,7 @@ import type { ProjectRecords } from "@/domain/journal";
 import { findById } from "@/domain/recordList";
 import type { Alteration } from "@/domain/schemas/alteration";
 import { joinDetails } from "@/i18n/formatters";
+import { useFormatters } from "@/i18n/LanguageProvider";
 import type { ScreenProps } from "@/navigation/types";
 import { CloseScreen } from "@/shared/components/CloseScreen";
 import { EditorScreen } from "@/shared/forms/EditorScreen";
@@ -23,7 +24,6 @@ import { AlterationDescriptionField } from "../components/AlterationDescriptionF
 import { AmountFields, PlacementFields } from "../components/AlterationFields";
 import { DeleteRow } from "../components/DeleteRow";
 import { ReversalField } from "../components/ReversalField";
-import { formatRound } from "../formatRound";
 
 export function AlterationEditorScreen(props: ScreenProps<"AlterationEditor">): ReactElement {
   const { projectId, alterationId } = props.route.params;
@@ -45,6 +45,7 @@ function AlterationEditor({
   alteration,
 }: AlterationEditorProps): ReactElement {
   const { t } = useTranslation();
+  const { formatRound } = useFormatters();
   const showToast = useToast();
   const updateProject = useJournalStore((state) => state.updateProject);
   const unit = usePreferencesStore((state) => state.preferences.preferredUnit);
@@ -73,7 +74,7 @@ function AlterationEditor({
       >
         <Text variant="note" color="textTertiary" align="center">
           {joinDetails([
-            formatRound(t, findById(records.fittings, input.fittingId)?.round ?? null),
+            formatRound(findById(records.fittings, input.fittingId)?.round ?? null),
             findById(records.issues, alteration?.issueId)?.title,
           ])}
         </Text>

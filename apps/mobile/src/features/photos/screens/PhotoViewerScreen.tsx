@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Column, useConfirmation, useToast } from "@/design-system";
+import { Column } from "@/design-system";
 import { deletePhotos } from "@/domain/photos";
 import { filterByFitting } from "@/domain/recordList";
 import type { ScreenProps } from "@/navigation/types";
+import { CloseScreen } from "@/shared/components/CloseScreen";
 import { ScreenHeader } from "@/shared/components/ScreenHeader";
-import { useProjectUpdate } from "@/shared/hooks/useProjectUpdate";
+import { useRecordDeletion } from "@/shared/hooks/useRecordDeletion";
 import { useProjectRecords } from "@/stores/AppStores";
 
 import { MarkerList } from "../components/MarkerList";
@@ -14,33 +15,26 @@ import { PhotoPager } from "../components/PhotoPager";
 import { ThumbnailList } from "../components/ThumbnailList";
 import { Toolbar, ToolbarButton } from "../components/Toolbar";
 
-export function PhotoViewerScreen({
-  navigation,
-  route,
-}: ScreenProps<"PhotoViewer">): ReactElement | null {
+export function PhotoViewerScreen({ navigation, route }: ScreenProps<"PhotoViewer">): ReactElement {
   const { t } = useTranslation();
   const { projectId, fittingId, photoId } = route.params;
   const records = useProjectRecords(projectId);
-  const updateProject = useProjectUpdate(projectId);
-  const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const requestDeletion = useRecordDeletion(projectId);
   const photos = filterByFitting(records?.photos ?? [], fittingId);
   const [selectedIndex, setSelectedIndex] = useState(photos.findIndex(({ id }) => id === photoId));
   const [showsMarkers, setShowsMarkers] = useState(true);
   const currentIndex = Math.min(selectedIndex, photos.length - 1);
   const photo = photos[currentIndex];
-  if (!records || !photo) return null;
+  if (!records || !photo) return <CloseScreen />;
 
-  async function deletePhoto(id: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function deletePhoto(id: string): Promise<void> {
+    return requestDeletion({
       title: t("photos.viewer.deleteTitle"),
       message: t("photos.remove.message"),
       confirmLabel: t("photos.viewer.deleteConfirm"),
-      isDestructive: true,
+      successMessage: t("photos.viewer.deleted"),
+      update: (current) => deletePhotos(current, [id]),
     });
-    if (!isConfirmed || !(await updateProject((current) => deletePhotos(current, [id])))) return;
-    if (photos.length === 1) navigation.goBack();
-    showToast({ message: t("photos.viewer.deleted") });
   }
 
   const position = t("photos.position", { number: currentIndex + 1, total: photos.length });

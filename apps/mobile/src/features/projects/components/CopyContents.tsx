@@ -17,7 +17,7 @@ export function CopyContents({ copy }: { copy: ProjectRecords }): ReactElement {
     { label: t("projects.editor.garmentType"), text: formatGarmentType(project.garmentType) },
     { label: t("projects.editor.patternSource"), text: project.patternSource },
     { label: t("projects.editor.sizeCut"), text: project.sizeCut },
-    { label: t("projects.fabrics.title"), text: fabricNames.join(t("projects.listSeparator")) },
+    { label: t("projects.fabrics.title"), text: fabricNames.join(t("common.listSeparator")) },
   ];
   return (
     <Section title={t("projectCopy.included")}>

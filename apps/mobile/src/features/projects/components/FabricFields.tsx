@@ -38,7 +38,7 @@ export function FabricFields({ control, fittings }: FabricFieldsProps): ReactEle
         title: t("projects.fabrics.removeUsed.title"),
         message: t("projects.fabrics.removeUsed.message", {
           count: rounds.length,
-          rounds: rounds.join(t("projects.listSeparator")),
+          rounds: rounds.join(t("common.listSeparator")),
         }),
         confirmLabel: t("projects.fabrics.removeUsed.confirm"),
         isDestructive: true,

@@ -4,19 +4,16 @@ import { useTranslation } from "react-i18next";
 import { Badge, ListRow } from "@/design-system";
 import type { Fabric } from "@/domain/schemas/project";
 import { joinDetails } from "@/i18n/formatters";
+import { useFormatters } from "@/i18n/LanguageProvider";
 
 export function FabricRow({ fabric }: { fabric: Fabric }): ReactElement {
   const { t } = useTranslation();
   const { name, fiber, weight, stretchPct, isPrivate } = fabric;
-  const stretchKey = stretchPct === 0 ? "noStretch" : "stretchPercent";
+  const { formatStretch } = useFormatters();
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails([
-        fiber,
-        weight,
-        stretchPct !== null && t(`projects.fabrics.${stretchKey}`, { percent: stretchPct }),
-      ])}
+      subtitle={joinDetails([fiber, weight, formatStretch(stretchPct)])}
       trailing={
         isPrivate && <Badge tone="info" icon="lock-closed" label={t("projects.fabrics.private")} />
       }

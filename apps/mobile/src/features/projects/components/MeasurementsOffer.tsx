@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { v4 as createUuid } from "uuid";
 
 import { Banner } from "@/design-system";
-import { toCalendarDate } from "@/domain/calendarDate";
 import { MAX_MEASUREMENT_COUNT, type Project } from "@/domain/schemas/project";
 import { useFormatters } from "@/i18n/LanguageProvider";
 
@@ -28,7 +27,7 @@ export function MeasurementsOffer({
   onAccept,
 }: MeasurementsOfferProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatTimestampDate } = useFormatters();
   const retainedInputs = useWatch({ control, name: "measurements" }).filter(
     ({ label, value }) => value.text.trim() !== "" || !includesLabel(project.measurements, label)
   );
@@ -50,7 +49,7 @@ export function MeasurementsOffer({
       message={t("projects.wearer.measurementsOffer", {
         name: project.wearerName,
         project: project.name,
-        date: formatDate(toCalendarDate(new Date(project.createdAt))),
+        date: formatTimestampDate(project.createdAt),
       })}
       action={{
         label: t("projects.wearer.useMeasurements", { count: offeredMeasurements.length }),

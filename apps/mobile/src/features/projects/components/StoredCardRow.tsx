@@ -3,15 +3,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Column, Icon, IconButton, ListRow, Row, useConfirmation, useToast } from "@/design-system";
-import { toCalendarDate } from "@/domain/calendarDate";
+import { Column, Icon, IconButton, ListRow, Row } from "@/design-system";
 import { findById, removeById } from "@/domain/recordList";
 import type { Card } from "@/domain/schemas/card";
 import type { Fitting } from "@/domain/schemas/fitting";
 import { joinDetails } from "@/i18n/formatters";
 import { useFormatters } from "@/i18n/LanguageProvider";
 import type { AppNavigation } from "@/navigation/types";
-import { useProjectUpdate } from "@/shared/hooks/useProjectUpdate";
+import { useRecordDeletion } from "@/shared/hooks/useRecordDeletion";
 
 interface StoredCardRowProps {
   card: Card;
@@ -20,33 +19,26 @@ interface StoredCardRowProps {
 
 export function StoredCardRow({ card, fittings }: StoredCardRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatTimestampDate } = useFormatters();
   const navigation = useNavigation<AppNavigation>();
-  const requestConfirmation = useConfirmation();
-  const showToast = useToast();
   const { id: cardId, projectId, fittingId } = card;
-  const updateProject = useProjectUpdate(projectId);
+  const requestDeletion = useRecordDeletion(projectId);
   const fitting = findById(fittings, fittingId);
   const title = t(`projects.cards.audience.${card.audience}`);
   const subtitle = joinDetails([
     fitting && t("vocabulary.round", { round: fitting.round }),
     t(`projects.cards.language.${card.language}`),
-    formatDate(toCalendarDate(new Date(card.createdAt))),
+    formatTimestampDate(card.createdAt),
   ]);
 
-  async function requestDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(): Promise<void> {
+    return requestDeletion({
       title: t("projects.cards.deleteTitle"),
       message: t("projects.cards.deleteMessage"),
       confirmLabel: t("projects.cards.delete"),
-      isDestructive: true,
+      successMessage: t("projects.cards.deleted"),
+      update: (records) => ({ ...records, cards: removeById(records.cards, cardId) }),
     });
-    if (!isConfirmed) return;
-    const isDeleted = await updateProject((records) => ({
-      ...records,
-      cards: removeById(records.cards, cardId),
-    }));
-    if (isDeleted) showToast({ message: t("projects.cards.deleted") });
   }
 
   return (
@@ -63,7 +55,7 @@ export function StoredCardRow({ card, fittings }: StoredCardRowProps): ReactElem
         icon="trash-outline"
         color="textTertiary"
         label={t("projects.cards.deleteNamed", { card: joinDetails([title, subtitle]) })}
-        onPress={requestDeletion}
+        onPress={confirmDeletion}
       />
     </Row>
   );

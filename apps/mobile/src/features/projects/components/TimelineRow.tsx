@@ -65,7 +65,7 @@ export function TimelineRow({
           <Text variant="caption" color="textTertiary" numberOfLines={1}>
             {joinDetails([
               formatRecentDate(fitting.date, today),
-              changeDescriptions.join(t("projects.listSeparator")),
+              changeDescriptions.join(t("common.listSeparator")),
             ])}
           </Text>
           <Row wrap gap="xs">

@@ -38,11 +38,11 @@ function describeDeletion(records: ProjectRecords, t: TFunction): string {
   const countTexts = ENTITY_TYPES.filter((entityType) => entityType !== "projects")
     .filter((entityType) => records[entityType].length > 0)
     .map((entityType) =>
-      t(`projects.deletion.${entityType}`, { count: records[entityType].length })
+      t(`vocabulary.recordCount.${entityType}`, { count: records[entityType].length })
     );
   return countTexts.length === 0
     ? t("projects.deletion.message")
     : t("projects.deletion.messageWithRecords", {
-        records: countTexts.join(t("projects.listSeparator")),
+        records: countTexts.join(t("common.listSeparator")),
       });
 }

@@ -29,7 +29,7 @@ it.each(REVIEW_FIELD_NAMES)("shows exactly the texts that selecting %s sends", (
 
 it.each([
   [{ garmentType: "dress", sizeCut: "14" }, "Dress · 14"],
-  [{ fabrics: [{ name: "Linen", stretchPct: 0 }] }, "Linen · 0% stretch"],
+  [{ fabrics: [{ name: "Linen", stretchPct: 0 }] }, "Linen · No stretch"],
   [{ fabrics: [{ name: "Linen" }, { name: "Silk" }] }, "• Linen\n• Silk"],
   [{ measurements: [{ label: "bustGirth", value: 39.5, unit: "in" }] }, "Bust 39½″"],
   [

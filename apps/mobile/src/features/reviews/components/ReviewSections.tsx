@@ -51,7 +51,7 @@ export function ReviewSections({ records, review }: ReviewSectionsProps): ReactE
   return (
     <Column fill>
       <Column gap="sm" style={styles.header}>
-        <Banner tone="warning" icon="bulb-outline" message={t("reviews.result.banner")} />
+        <Banner tone="warning" icon="bulb-outline" message={t("vocabulary.cluesNotice")} />
         <ChipGroup layout="scroll">
           {sectionNames.map((name, index) => (
             <Chip

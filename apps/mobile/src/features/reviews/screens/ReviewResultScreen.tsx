@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useConfirmation, useToast, type SheetAction } from "@/design-system";
+import { type SheetAction } from "@/design-system";
 import { findById } from "@/domain/recordList";
 import { deleteReview, discardUnfinishedReview } from "@/domain/reviews";
 import type { ScreenProps } from "@/navigation/types";
+import { CloseScreen } from "@/shared/components/CloseScreen";
 import { ScreenHeader } from "@/shared/components/ScreenHeader";
 import { useProjectUpdate } from "@/shared/hooks/useProjectUpdate";
+import { useRecordDeletion } from "@/shared/hooks/useRecordDeletion";
 import { useProjectRecords } from "@/stores/AppStores";
 
 import { ReviewFailure } from "../components/ReviewFailure";
@@ -16,36 +18,26 @@ import { ReviewSections } from "../components/ReviewSections";
 export function ReviewResultScreen({
   navigation,
   route,
-}: ScreenProps<"ReviewResult">): ReactElement | null {
+}: ScreenProps<"ReviewResult">): ReactElement {
   const { t } = useTranslation();
   const { projectId, reviewId } = route.params;
   const records = useProjectRecords(projectId);
   const updateProject = useProjectUpdate(projectId);
-  const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const requestDeletion = useRecordDeletion(projectId);
   const review = records && findById(records.reviews, reviewId);
-  if (!review) return null;
+  if (!review) return <CloseScreen />;
 
-  function closeScreen(): void {
-    // After a double tap, the second call finds the screen already closed.
-    if (navigation.isFocused()) navigation.goBack();
+  function cancelReview(): void {
+    void updateProject((current) => discardUnfinishedReview(current, reviewId));
   }
 
-  async function cancelReview(): Promise<void> {
-    if (await updateProject((current) => discardUnfinishedReview(current, reviewId))) closeScreen();
-  }
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(): Promise<void> {
+    return requestDeletion({
       title: t("reviews.deletion.title"),
       message: t("reviews.deletion.message"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
+      successMessage: t("reviews.deletion.done"),
+      update: (current) => deleteReview(current, reviewId),
     });
-    if (isConfirmed && (await updateProject((current) => deleteReview(current, reviewId)))) {
-      showToast({ message: t("reviews.deletion.done") });
-      closeScreen();
-    }
   }
 
   const title = t(`reviews.title.${review.kind}`);

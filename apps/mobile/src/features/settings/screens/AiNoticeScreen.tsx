@@ -50,8 +50,7 @@ interface NoticeTopicProps {
 function NoticeTopic({ icon, title, paragraphs }: NoticeTopicProps): ReactElement {
   return (
     <Card>
-      {/* The screen has no control, so a keyboard scrolls it by focusing the topics. */}
-      <Row gap="md" tabIndex={0}>
+      <Row gap="md">
         <IconTile icon={icon} />
         <Text variant="header" role="heading">
           {title}
