@@ -36,6 +36,7 @@ test("card builder for each audience", async ({ app, t, captureState }) => {
   await captureState("card-builder-selection");
   await app.pressButton(`${t("cards.selection.selectAll")}: ${t("cards.selection.photos")}`);
   await app.pressButton(t("common.done"));
+  await app.page.getByRole("dialog").waitFor({ state: "detached" });
   await captureState("card-builder-face-warning");
 });
 
@@ -52,6 +53,7 @@ test("card builder with several pages", async ({ app, t, captureState }) => {
     await app.pressButton(`${t("cards.selection.selectNone")}: ${t(`cards.selection.${group}`)}`);
   }
   await app.pressButton(t("common.done"));
+  await app.page.getByRole("dialog").waitFor({ state: "detached" });
   await captureState("card-builder-nothing-selected");
 });
 

@@ -83,9 +83,6 @@ export function CardOptions({
           onChange={(hidePrivate) => patchDraft({ hidePrivate })}
         />
       </ListCard>
-      <Text variant="caption" color="textTertiary">
-        {t("cards.languageHint")}
-      </Text>
       {draft.audience !== "customer" && (
         <Field label={t("cards.amountDisplay.label")}>
           <SegmentedControl
@@ -99,6 +96,9 @@ export function CardOptions({
           />
         </Field>
       )}
+      <Text variant="caption" color="textTertiary">
+        {t("cards.languageHint")}
+      </Text>
       {isSelectionOpen && (
         <SelectionSheet
           records={records}

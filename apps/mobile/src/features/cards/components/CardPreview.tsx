@@ -9,7 +9,9 @@ import { ScaledPage } from "./ScaledPage";
 import { PAGE_WIDTH } from "../layout/cardMetrics";
 import type { CardPage } from "../layout/paginateCard";
 
-const WINDOW_HEIGHT_RATIO = 0.35;
+/** The total height of the header, the main options and the bottom bar at a font scale of 1. */
+const CONTROLS_HEIGHT = 490;
+const MIN_PREVIEW_HEIGHT = 200;
 const MAX_PAGE_WIDTH = 240;
 
 /** The pages of the card side by side. A tap enlarges one. */
@@ -17,7 +19,8 @@ export function CardPreview({ pages }: { pages: readonly CardPage[] }): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const [enlargedIndex, setEnlargedIndex] = useState<number | null>(null);
-  const previewHeight = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const { height, fontScale } = useWindowDimensions();
+  const previewHeight = Math.max(MIN_PREVIEW_HEIGHT, height - CONTROLS_HEIGHT * fontScale);
   const maxPageHeight = Math.max(...pages.map((page) => page.estimatedHeight));
   const pageWidth = Math.min(MAX_PAGE_WIDTH, (PAGE_WIDTH * previewHeight) / maxPageHeight);
   return (

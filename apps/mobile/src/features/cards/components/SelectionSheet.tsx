@@ -45,7 +45,7 @@ export function SelectionSheet({
 
   function formatAlterationSubtitle(alteration: Alteration): string {
     const { amount, qualifier, details } = describeAlteration(alteration);
-    return joinDetails([amount, qualifier, ...details]);
+    return [joinDetails([amount, qualifier]), ...details].join("\n").trim();
   }
 
   function formatIssueSubtitle({ status, fittingId }: Issue): string {
@@ -66,7 +66,7 @@ export function SelectionSheet({
       >
         <Row wrap gap="sm" align="flex-start">
           {photos.map((photo, index) => (
-            <Column key={photo.id} gap="xs" align="flex-start">
+            <Column key={photo.id} gap="xs" align="center">
               <PhotoCheckbox
                 photo={photo}
                 label={t("photos.photoNumber", { number: index + 1 })}
@@ -74,7 +74,7 @@ export function SelectionSheet({
                 onPress={() => onChange({ photoIds: toggleItem(photoIds, photo.id) })}
               />
               {audience === "community" && !photo.faceHidden && (
-                <Text variant="caption" color="warning">
+                <Text variant="caption" color="warning" align="center" style={styles.photoWarning}>
                   {t("cards.selection.faceNotHidden")}
                 </Text>
               )}
@@ -178,5 +178,7 @@ function SelectionGroup({
 }
 
 const styles = StyleSheet.create({
+  // The width of a portrait thumbnail, so that the warning leaves the grid even.
+  photoWarning: { maxWidth: 84 },
   groupAction: { marginRight: -spacing.md },
 });
