@@ -8,6 +8,7 @@ export const finalNotes = {
   wearable: {
     label: "Wearable version",
     none: "None yet",
+    hint: "Pick the best fit.",
     noFittings: "Record a fitting first.",
     change: "Change",
     choose: "Choose",
@@ -20,7 +21,7 @@ export const finalNotes = {
     round: "Make these on a fresh copy to repeat round {{round}}.",
     roundUnchanged: "Round {{round}} was sewn with no recorded changes to the pattern.",
     noRound: "Made before round 1, and not tried on in this project yet.",
-    noRoundUnchanged: "No changes yet. Those you record at each fitting add up here.",
+    noRoundUnchanged: "No changes yet. The ones you record at each fitting add up here.",
   },
   latestRoundWarning:
     "No round is marked wearable, so this describes the latest one. Check the fit before you cut.",

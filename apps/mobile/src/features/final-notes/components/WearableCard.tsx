@@ -9,6 +9,7 @@ import {
   createStyles,
   Icon,
   radii,
+  sizes,
   spacing,
   StarRating,
   Text,
@@ -63,10 +64,11 @@ export function WearableCard({ records, fitting, onChange }: WearableCardProps):
               ? t("vocabulary.round", { round: fitting.round })
               : t("finalNotes.wearable.none")}
           </Text>
-          {fitting && <StarRating rating={fitting.rating} />}
-          {!hasFittings && (
+          {fitting ? (
+            <StarRating rating={fitting.rating} />
+          ) : (
             <Text variant="caption" color="textTertiary">
-              {t("finalNotes.wearable.noFittings")}
+              {t(hasFittings ? "finalNotes.wearable.hint" : "finalNotes.wearable.noFittings")}
             </Text>
           )}
         </Column>
@@ -96,12 +98,14 @@ const useStyles = createStyles((colors) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    gap: 0,
     padding: 10,
     paddingRight: spacing.xs,
   },
   cover: { width: 56, height: 72 },
   emptyCover: { borderRadius: radii.image, backgroundColor: colors.primaryTint },
   // With large text the button wraps to its own line instead of squeezing the round.
-  text: { flex: 1, minWidth: "38%", gap: 2 },
-  button: { marginLeft: "auto" },
+  text: { flex: 1, minWidth: "48%", gap: 2, marginLeft: spacing.md },
+  // Without left padding the label beside it fits one line on a 320-point screen.
+  button: { minWidth: sizes.touchTarget, marginLeft: "auto", paddingLeft: 0 },
 }));
