@@ -14,7 +14,7 @@ test("fit guide list", async ({ app, page, t, captureState }) => {
   await captureState("fit-guide-no-result");
 
   await app.pressButton(t("fitGuide.noResult.showAll"));
-  await page.setViewportSize({ width: 390, height: 4100 });
+  await page.setViewportSize({ width: 390, height: 4200 });
   await captureState("fit-guide-all-diagrams");
 });
 
@@ -24,4 +24,6 @@ test("fit guide entry", async ({ app, t, language, captureState }) => {
   await captureState("fit-guide-entry");
   await app.getText(t("fitGuide.entry.confusedWith")).scrollIntoViewIfNeeded();
   await captureState("fit-guide-entry-steps");
+  await app.pressButton(t("fitGuide.entry.addToFitting"));
+  await captureState("fit-guide-choose-fitting");
 });

@@ -3,8 +3,8 @@ export const fitGuide = {
   search: "Search a symptom or a name",
   allAreas: "All",
   noResult: {
-    title: "No problem matches",
-    message: "Describe what you see, such as “gapes” or “folds”, or try a usual name such as FBA.",
+    title: "No matching problems",
+    message: "Describe what you see, such as “gapes” or “folds”, or try a term like FBA.",
     showAll: "Show all problems",
   },
   entry: {
@@ -13,7 +13,7 @@ export const fitGuide = {
     test: "Test it on the muslin",
     change: "If the test helps",
     startingAmount: "Start with",
-    amountCaveat: "What you pin out on the muslin overrides this figure.",
+    amountCaveat: "If the muslin shows a different amount, use that.",
     confusedWith: "Often confused with",
     addToThisFitting: "Add to this fitting",
     addToFitting: "Add to a fitting",

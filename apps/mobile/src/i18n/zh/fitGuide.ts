@@ -7,7 +7,7 @@ export const fitGuide: Translation<typeof english> = {
   allAreas: "全部",
   noResult: {
     title: "没有找到相关问题",
-    message: "描述你看到的现象，例如“起空”“拉纹”，或试试“溜肩”等常用叫法。",
+    message: "试试“起空”“拉纹”这样的现象描述，或“溜肩”等常用叫法。",
     showAll: "显示全部问题",
   },
   entry: {

@@ -23,7 +23,7 @@ export function GuideFigure({ entryId }: { entryId: GuideEntryId }): ReactElemen
         <ViewAngleLabel viewAngle={viewAngle} />
       </Column>
       {targets !== undefined && (
-        <Row wrap gap="lg" justify="center">
+        <Row wrap justify="center" style={styles.legend}>
           <Row gap="xs">
             <Icon name="remove" color="primary" />
             <Text variant="caption" color="textSecondary">
@@ -45,4 +45,5 @@ export function GuideFigure({ entryId }: { entryId: GuideEntryId }): ReactElemen
 const useStyles = createStyles((colors) => ({
   backdrop: { padding: spacing.sm, borderRadius: radii.card, backgroundColor: colors.camelTint },
   diagram: { width: "66%", maxWidth: 280 },
+  legend: { columnGap: spacing.lg },
 }));

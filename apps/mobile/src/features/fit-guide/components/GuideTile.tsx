@@ -7,8 +7,9 @@ import type { GuideEntry } from "@/domain/fitGuide/GuideEntry";
 import { useFormatters } from "@/i18n/LanguageProvider";
 
 import { GuideDiagram } from "./GuideDiagram";
+import { useGridColumnCount } from "../hooks/useGridColumnCount";
 
-/** One cell of a two-column grid. Its padding is half the gap between cells. */
+/** One cell of a grid. Its padding is half the gap between cells. */
 export function GuideTile({
   entry,
   onPress,
@@ -19,12 +20,15 @@ export function GuideTile({
   const { t } = useTranslation();
   const { language } = useFormatters();
   const styles = useStyles();
+  const columnCount = useGridColumnCount();
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
       <Card onPress={onPress} style={styles.card}>
-        <View style={styles.diagram}>
-          <GuideDiagram entryId={entry.id} />
-        </View>
+        <Column align="center" style={styles.backdrop}>
+          <View style={styles.diagram}>
+            <GuideDiagram entryId={entry.id} />
+          </View>
+        </Column>
         <Column style={styles.caption}>
           <Text variant="label">{entry.text[language].title}</Text>
           <Text variant="caption" color="textTertiary">
@@ -39,8 +43,9 @@ export function GuideTile({
 export const TILE_PADDING = spacing.md / 2;
 
 const useStyles = createStyles((colors) => ({
-  cell: { width: "50%", padding: TILE_PADDING },
+  cell: { padding: TILE_PADDING },
   card: { flexGrow: 1, gap: spacing.xs, padding: spacing.sm },
-  diagram: { padding: spacing.xs, borderRadius: radii.image, backgroundColor: colors.camelTint },
-  caption: { padding: spacing.xs },
+  backdrop: { padding: spacing.xs, borderRadius: radii.image, backgroundColor: colors.camelTint },
+  diagram: { width: "100%", maxWidth: 180 },
+  caption: { padding: spacing.xs, paddingRight: 0 },
 }));

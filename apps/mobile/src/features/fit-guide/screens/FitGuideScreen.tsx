@@ -12,12 +12,14 @@ import { ScreenHeader } from "@/shared/components/ScreenHeader";
 import { useJournalStore } from "@/stores/AppStores";
 
 import { GuideTile, TILE_PADDING } from "../components/GuideTile";
+import { useGridColumnCount } from "../hooks/useGridColumnCount";
 
 const GUIDE_AREAS = BODY_AREAS.filter((area) => GUIDE_ENTRIES.some((entry) => entry.area === area));
 
 export function FitGuideScreen({ navigation, route }: ScreenProps<"FitGuide">): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const columnCount = useGridColumnCount();
   const { target } = route.params;
   const garmentType = useJournalStore(
     (state) => target && state.journal.get(target.projectId)?.project.garmentType
@@ -52,8 +54,10 @@ export function FitGuideScreen({ navigation, route }: ScreenProps<"FitGuide">): 
         </ChipGroup>
       </Column>
       <FlatList
+        // A mounted FlatList cannot change numColumns.
+        key={columnCount}
         data={searchGuide({ query, area: selectedArea, garmentType })}
-        numColumns={2}
+        numColumns={columnCount}
         initialNumToRender={4}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
