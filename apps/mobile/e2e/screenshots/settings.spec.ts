@@ -138,6 +138,26 @@ test("recovery", async ({ app, page, t, captureState }) => {
   await captureState("settings-unreadable-journal");
 });
 
+test("unfinished deletion and its retry", async ({ app, page, t, captureState }) => {
+  await app.launchApp();
+  await app.pressButton(t("projects.settings"));
+  await app.pressText(t("backup.deleteAll.title"));
+  const keyword = t("backup.deleteAll.keyword");
+  await app.enterText(t("backup.deleteAll.prompt", { keyword }), keyword);
+  await page.evaluate(() => {
+    window.preview!.services.fileSystem.deleteDirectory = () => Promise.reject(new Error("EIO"));
+  });
+  await app.pressButton(t("backup.deleteAll.confirm"));
+  await app.getText(t("launch.recovery.deletionPending.title")).waitFor();
+  await captureState("recovery-deletion-pending");
+
+  await page.evaluate(() => {
+    window.preview!.services.fileSystem.deleteDirectory = () => new Promise(() => {});
+  });
+  await app.pressButton(t("common.retry"));
+  await captureState("launch-loading");
+});
+
 test("unexpected error", async ({ app, page, t, captureState }) => {
   await app.launchApp();
   await page.evaluate(() => {

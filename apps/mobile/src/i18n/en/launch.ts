@@ -15,8 +15,8 @@ export const launch = {
     otherOptions: "Other options",
     back: "Back",
     shareRawData: "Share the raw data",
-    shareRawDataHint: "Your records as they are stored, for repair. No photos.",
-    restoreHint: "What is here now is set aside, not deleted",
+    shareRawDataHint: "Records for repair, without photos",
+    restoreHint: "Current data is set aside, not deleted",
   },
   loading: "Please wait",
   crash: {

@@ -4,9 +4,9 @@ export const settings = {
   quota: {
     section: "AI reviews",
     remaining: "{{remaining}} of {{limit}} left today",
-    reset: "Resets at {{time}} · Comparisons count too",
+    reset: "Resets at {{time}} · Includes AI compare",
     loading: "Checking today’s reviews…",
-    unknownTitle: "Count not available",
+    unknownTitle: "Count unavailable",
     unknownMessage: "No connection to the review service.",
   },
   preferences: {
@@ -24,9 +24,9 @@ export const settings = {
     section: "Your journal",
     lastBackup: "Last backup: {{date}}",
     neverBackedUp: "Not backed up yet",
-    restoreHint: "Adds what this phone does not have",
+    restoreHint: "Adds only what is missing",
     exportJson: "Export JSON",
-    exportHint: "Every record, without the images",
+    exportHint: "Every record, no photos",
   },
   quarantine: {
     title: "Unreadable journal",
@@ -38,7 +38,7 @@ export const settings = {
   },
   notice: {
     title: "AI data notice",
-    hint: "What is sent, and who keeps what",
+    hint: "What is sent and kept",
     headline: "Nothing goes to the AI until you tap Send",
     summary: "There is no account. Your journal is stored on this phone, not on our server.",
     sent: {
@@ -46,7 +46,7 @@ export const settings = {
       selection:
         "Only the details and photos you tick for a review or a comparison, with your language and unit.",
       photos:
-        "Photos go at 1,568 pixels or less, with your face boxes applied and no location or camera data. Kept originals are never sent.",
+        "Photos are sent at 1,568 pixels or less, with your face boxes applied and no location or camera data. Kept originals are never sent.",
       excluded: "The wearer’s name and fabrics marked private are never included.",
     },
     recipient: {

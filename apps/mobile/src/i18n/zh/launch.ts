@@ -5,7 +5,7 @@ export const launch: Translation<typeof english> = {
   recovery: {
     unreadable: {
       title: "试衣记录未能打开",
-      message: "没有任何内容被修改或删除。请重试，或先重启手机。",
+      message: "内容没有被更改或删除。请重试；如果仍打不开，请重启手机后再试。",
     },
     newerFormat: {
       title: "请更新 Basteline",
@@ -13,7 +13,7 @@ export const launch: Translation<typeof english> = {
     },
     deletionPending: {
       title: "删除尚未完成",
-      message: "还有部分数据未能删除。请重试，或先重启手机。",
+      message: "还有部分数据未能删除。请重试；如果仍不成功，请重启手机后再试。",
     },
     otherOptions: "其他办法",
     back: "返回",

@@ -7,7 +7,7 @@ export const settings: Translation<typeof english> = {
   quota: {
     section: "AI 点评",
     remaining: "今天还剩 {{remaining}}/{{limit}} 次",
-    reset: "{{time}} 重置 · 对比也计入次数",
+    reset: "{{time}} 重置 · AI 对比也计入次数",
     loading: "正在查询今天的次数…",
     unknownTitle: "暂时查不到次数",
     unknownMessage: "无法连接点评服务。",
@@ -40,13 +40,13 @@ export const settings: Translation<typeof english> = {
   notice: {
     title: "AI 数据说明",
     hint: "发送哪些内容，谁会保留什么",
-    headline: "点了“发送”，AI 才会收到",
+    headline: "点“发送”后，内容才会交给 AI",
     summary: "无需账号。试衣记录保存在这部手机上，不在我们的服务器上。",
     sent: {
       title: "发送哪些内容",
       selection: "只有你为点评或对比勾选的信息和照片，以及你使用的语言和单位。",
       photos:
-        "照片最长边不超过 1568 像素，带着你画的面部遮挡，不含位置和相机信息。保留的原图不会发送。",
+        "照片最长边不超过 1568 像素，保留你添加的面部遮挡，不含位置和相机信息。保留的原图不会发送。",
       excluded: "穿着者姓名和标为私密的面料不会包含在内。",
     },
     recipient: {
@@ -57,7 +57,7 @@ export const settings: Translation<typeof english> = {
     },
     server: {
       title: "我们的服务器保留什么",
-      counter: "只有随机 ID 下的点评次数，保留两天，用于每日限额。",
+      counter: "只保留你的点评次数，用于计算每日限额。次数记在一个随机 ID 下，保留两天。",
       content: "不保存照片、备注和点评结果。日志里没有这些内容，也没有你的 ID 和网络地址。",
     },
     phoneBackup: {

@@ -24,7 +24,15 @@ import { ScreenIntro } from "../components/ScreenIntro";
 const INITIAL_NAME_COUNT = 6;
 const NAME_PAGE_SIZE = 100;
 
-export function RestorePreview({ exportedAt, plan }: PreparedRestore): ReactElement {
+interface RestorePreviewProps extends PreparedRestore {
+  isRestoring: boolean;
+}
+
+export function RestorePreview({
+  exportedAt,
+  plan,
+  isRestoring,
+}: RestorePreviewProps): ReactElement {
   const { t } = useTranslation();
   const { formatTimestampDate } = useFormatters();
   const { addedProjects, skippedProjects, recoveredPhotoCount, missingPhotoCount } = plan;
@@ -35,7 +43,10 @@ export function RestorePreview({ exportedAt, plan }: PreparedRestore): ReactElem
   useAnnouncement(title);
   return (
     <>
-      <ScreenIntro title={title} message={t("backup.restore.backupDate", { date })} />
+      <ScreenIntro
+        title={isRestoring ? t("backup.restore.restoringTitle") : title}
+        message={t("backup.restore.backupDate", { date })}
+      />
       {isEmptyPlan(plan) && <Banner message={t("backup.restore.nothingMessage")} />}
       {recoveredPhotoCount > 0 && (
         <Banner

@@ -34,7 +34,9 @@ export function RestoreView({ flow }: { flow: RestoreFlow }): ReactElement {
           message={t("backup.restore.message")}
         />
       )}
-      {"prepared" in state && <RestorePreview {...state.prepared} />}
+      {"prepared" in state && (
+        <RestorePreview {...state.prepared} isRestoring={state.status === "restoring"} />
+      )}
       {state.status === "failed" && <RestoreFailure error={state.error} />}
     </Screen>
   );
@@ -50,7 +52,12 @@ function RestoreActions({ state, percent, chooseFile, confirmRestore }: RestoreF
     return <Button grow label={t("backup.restore.chooseAnother")} onPress={chooseFile} />;
   return (
     <>
-      <Button variant="secondary" label={t("backup.restore.changeFile")} onPress={chooseFile} />
+      <Button
+        grow
+        variant="secondary"
+        label={t("backup.restore.changeFile")}
+        onPress={chooseFile}
+      />
       <Button
         grow
         label={t("backup.restore.confirm")}
@@ -73,7 +80,7 @@ function RestoreFailure({ error }: { error: unknown }): ReactElement {
         message={message}
       />
       {isBackupError && REPAIRABLE_ERROR_CODES.includes(error.code) && (
-        <LabeledGroup label={t("common.moreDetails")}>
+        <LabeledGroup label={t("backup.restore.technicalDetails")}>
           <Card>
             <Text selectable variant="caption" color="textSecondary">
               {error.message}

@@ -4,7 +4,7 @@ import { Fragment, useEffect, useState, type PropsWithChildren, type ReactNode }
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
-import { fontAssets, useTheme } from "@/design-system";
+import { Column, fontAssets, Text, useTheme } from "@/design-system";
 import { useServices } from "@/services/DeviceServices";
 import { useJournalStore, useStores } from "@/stores/AppStores";
 import { loadStores } from "@/stores/loadStores";
@@ -36,7 +36,14 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   if (!isLoaded || status === "loading") {
     return (
       <LaunchLayout>
-        <ActivityIndicator size="large" color={colors.primary} aria-label={t("launch.loading")} />
+        <Column gap="lg">
+          <ActivityIndicator size="large" color={colors.primary} aria-label={t("launch.loading")} />
+          {areFontsLoaded && (
+            <Text color="textSecondary" align="center" aria-hidden>
+              {t("launch.loading")}
+            </Text>
+          )}
+        </Column>
       </LaunchLayout>
     );
   }

@@ -28,7 +28,7 @@ export function RecoveryOptions({ onRestore, onDeleteAll }: RecoveryOptionsProps
           onPress={rawData.startSharing}
         />
         <MenuRow
-          icon="download-outline"
+          icon="refresh-outline"
           title={t("backup.restore.title")}
           subtitle={t("launch.recovery.restoreHint")}
           onPress={onRestore}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, EmptyState, Screen } from "@/design-system";
+import { Button, EmptyState, Screen, type IconName } from "@/design-system";
 import { DeleteAllForm } from "@/shared/backup/DeleteAllForm";
 import { RestoreView } from "@/shared/backup/RestoreView";
 import { useRestore } from "@/shared/backup/useRestore";
@@ -10,6 +10,12 @@ import type { RecoveryStatus } from "@/stores/journalStore";
 import { LaunchLayout } from "../components/LaunchLayout";
 import { RecoveryHeader } from "../components/RecoveryHeader";
 import { RecoveryOptions } from "../components/RecoveryOptions";
+
+const STATUS_ICONS: Record<RecoveryStatus, IconName> = {
+  unreadable: "medkit-outline",
+  newerFormat: "arrow-up-circle-outline",
+  deletionPending: "trash-outline",
+};
 
 interface RecoveryScreenProps {
   status: RecoveryStatus;
@@ -26,7 +32,7 @@ export function RecoveryScreen({ status, onReload }: RecoveryScreenProps): React
       {page === "overview" && (
         <Screen actions={<Button grow label={t("common.retry")} onPress={onReload} />}>
           <EmptyState
-            icon="journal-outline"
+            icon={STATUS_ICONS[status]}
             title={t(`launch.recovery.${status}.title`)}
             message={t(`launch.recovery.${status}.message`)}
           />

@@ -71,7 +71,11 @@ function BackupForm({ journal }: { journal: Journal }): ReactElement {
   return (
     <Screen actions={actions}>
       <JournalIllustration />
-      <ScreenIntro title={t("backup.create.headline")} message={t("backup.create.message")} />
+      <ScreenIntro
+        align="center"
+        title={t("backup.create.headline")}
+        message={t("backup.create.message")}
+      />
       <Card>
         <JournalCounts journal={journal} />
         <StitchLine />

@@ -55,7 +55,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
             onPress={() => navigation.navigate("Backup")}
           />
           <MenuRow
-            icon="download-outline"
+            icon="refresh-outline"
             title={t("backup.restore.title")}
             subtitle={t("settings.journal.restoreHint")}
             onPress={() => navigation.navigate("Restore")}
