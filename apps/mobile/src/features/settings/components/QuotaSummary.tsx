@@ -29,8 +29,8 @@ export function QuotaSummary(): ReactElement {
   }
   if (isError && !isFetching) {
     return (
-      <Row gap="md" style={styles.summary}>
-        <Column fill gap="xs">
+      <Row wrap gap="md" style={styles.summary}>
+        <Column fill gap="xs" style={styles.errorText}>
           <Text variant="heading">{t("settings.quota.unknownTitle")}</Text>
           <Text variant="note" color="textSecondary">
             {t("settings.quota.unknownMessage")}
@@ -50,5 +50,12 @@ export function QuotaSummary(): ReactElement {
 
 const styles = StyleSheet.create({
   // The minimum height keeps the rows below from moving when the count arrives.
-  summary: { minHeight: 96, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  summary: {
+    minHeight: 96,
+    alignContent: "center",
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+  },
+  // With large text the button wraps to its own line instead of squeezing the title.
+  errorText: { minWidth: "70%" },
 });
