@@ -4,6 +4,8 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import type { Point } from "@/domain/photoGeometry";
 
+import { flushTasks } from "./renderApp";
+
 /** A 3:4 photo fills this viewport exactly in every tool but Crop. */
 const VIEWPORT = { width: 300, height: 400 };
 
@@ -32,14 +34,8 @@ async function fireCanvasGesture(testId: string, events: object[]): Promise<void
 }
 
 export async function fireGesture(testId: string, events: object[]): Promise<void> {
-  await waitForFrames();
+  // Reanimated starts a mapper in one frame and updates its derived value in the next.
+  await flushTasks();
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
-  await waitForFrames();
-}
-
-/** Reanimated starts a mapper in one frame and updates its derived value in the next. */
-async function waitForFrames(): Promise<void> {
-  await act(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))
-  );
+  await flushTasks();
 }

@@ -6,6 +6,9 @@ import type { ProjectRecords } from "@/domain/journal";
 import { createFakeServices, type FakeServices } from "./createFakeServices";
 import { storeProjects } from "./storedJournal";
 
+/** Covers a chain of zero-delay timers, each of which takes 1 ms of fake time. */
+const FLUSH_DURATION_MS = 10;
+
 interface RenderAppOptions {
   /** The journal that is in storage at launch. */
   projects?: ProjectRecords[];
@@ -30,9 +33,9 @@ export async function relaunchApp(services: FakeServices): Promise<void> {
   await renderApp({ services });
 }
 
-/** Runs the promise callbacks and renders that an event has queued. */
+/** Runs the promise callbacks, animation frames and renders that an event has queued. */
 export async function flushTasks(): Promise<void> {
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  await act(() => jest.advanceTimersByTimeAsync(FLUSH_DURATION_MS));
 }
 
 export async function pressControl(

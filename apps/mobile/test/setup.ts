@@ -1,7 +1,3 @@
-import { configure } from "@testing-library/react-native";
-
-import { deferListBatching } from "./deferListBatching";
-
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock")
 );
@@ -17,6 +13,5 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
 }));
 
-configure({ asyncUtilTimeout: 15_000 });
-
-beforeEach(deferListBatching);
+// Time advances only when a test advances it, so a slow machine expires no toast and no query.
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });

@@ -36,8 +36,7 @@ async function renderExhaustedQuota(resetsAt = new Date(LOCAL_NOW.getTime() + RE
   return { result, stores, transport: services.apiTransport };
 }
 
-beforeEach(() => jest.useFakeTimers({ now: LOCAL_NOW }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(LOCAL_NOW));
 
 it.each([
   [new Date(2027, 0, 8, 16), "The limit resets today at 16:00."],

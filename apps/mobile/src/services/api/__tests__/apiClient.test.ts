@@ -19,8 +19,6 @@ function createTransport(response: Response) {
   return { baseUrl: "https://api.invalid", fetch: jest.fn(async (_request: Request) => response) };
 }
 
-afterEach(() => jest.useRealTimers());
-
 it("sends the install ID", async () => {
   const transport = createTransport(createJsonResponse(VALID_REPLY));
 
@@ -86,7 +84,6 @@ it("maps a network error to unreachable", async () => {
 });
 
 it("aborts the request at 60 seconds and not before", async () => {
-  jest.useFakeTimers();
   const transport = createFakeApiTransport();
   const deferredReview = deferNextReview(transport);
   createReview(transport).catch(() => {});
@@ -99,7 +96,6 @@ it("aborts the request at 60 seconds and not before", async () => {
 });
 
 it("times out when the body read never settles", async () => {
-  jest.useFakeTimers();
   const reply = createReview(createTransport(new Response(new ReadableStream())));
   const error = reply.catch((reason) => reason);
 

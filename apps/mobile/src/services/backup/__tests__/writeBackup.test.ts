@@ -10,8 +10,6 @@ async function listCachedFileNames({ services: { fileSystem } }) {
   return files.map((file) => file.name);
 }
 
-afterEach(() => jest.useRealTimers());
-
 it("leaves out kept originals and their names unless they are included", async () => {
   const instance = await createInstance(projects);
 
@@ -62,7 +60,6 @@ it("reads no photo into memory", async () => {
 it("reports progress while it copies and while the ZIP grows", async () => {
   const instance = await createInstance(projects);
   const { archive, fileSystem } = instance.services;
-  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
   jest.spyOn(archive, "createZip").mockImplementation(async (directoryUri, zipUri) => {
     const jsonBytes = await fileSystem.getFileSize(`${directoryUri}journal.json`);
     await fileSystem.writeFile(zipUri, "x".repeat(jsonBytes / 2));

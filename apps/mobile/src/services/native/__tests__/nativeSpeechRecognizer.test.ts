@@ -33,7 +33,7 @@ async function startSession(
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.clearAllTimers();
   events = new EventEmitter();
   const locales = ["en-GB", "en-US", "zh-CN"];
   Object.assign(speechModule, {
@@ -55,10 +55,7 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 describe("permissions", () => {
   it.each([
