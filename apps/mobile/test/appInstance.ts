@@ -1,13 +1,12 @@
-import { createJournal, type Journal, type ProjectRecords } from "@/domain/journal";
+import type { Journal, ProjectRecords } from "@/domain/journal";
 import type { RestorePlan } from "@/domain/restorePlan";
-import { listPhotoFileNames } from "@/domain/schemas/photo";
 import { writeBackup, type BackupOptions } from "@/services/backup/writeBackup";
 import { createAppStores, type AppStores } from "@/stores/AppStores";
 import { loadStores } from "@/stores/loadStores";
-import { saveJournal } from "@/stores/persistence/saveJournal";
 import { applyRestore, prepareRestore } from "@/stores/restoreBackup";
 
 import { createFakeServices, type FakeServices } from "./createFakeServices";
+import { storeProjects } from "./storedJournal";
 
 /** The app without its screens. */
 export interface AppInstance {
@@ -25,14 +24,20 @@ export async function launchInstance(services: FakeServices): Promise<AppInstanc
 /** Launches a new install that holds `projects`. Each photo file contains its own name. */
 export async function createInstance(projects: ProjectRecords[] = []): Promise<AppInstance> {
   const services = createFakeServices();
-  if (projects.length > 0) await saveJournal(services.storage, null, createJournal(projects));
-  for (const fileName of listPhotoFileNames(projects.flatMap((records) => records.photos)))
-    await services.fileSystem.writeFile(services.photoFiles.directoryUri + fileName, fileName);
+  if (projects.length > 0) await storeProjects(services, projects, (fileName) => fileName);
   return launchInstance(services);
 }
 
 export function getJournal({ stores }: AppInstance): Journal {
   return stores.journalStore.getState().journal;
+}
+
+export function getPreferences({ stores }: AppInstance) {
+  return stores.preferencesStore.getState().preferences;
+}
+
+export function getDraft({ stores }: AppInstance) {
+  return stores.fittingDraftStore.getState().draft;
 }
 
 /** Returns the status, the journal and the bytes of every photo file. */
@@ -55,6 +60,11 @@ export async function createBackup(
     ...options,
   });
   return instance.services.fileSystem.readBytes(zipUri);
+}
+
+/** Returns the backup of another install that holds `projects`. */
+export async function backUpProjects(projects: ProjectRecords[]): Promise<Uint8Array> {
+  return createBackup(await createInstance(projects));
 }
 
 export async function restoreFile(

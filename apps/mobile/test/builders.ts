@@ -119,6 +119,13 @@ export function buildAlteration(fields: Partial<Alteration> = {}): Alteration {
   };
 }
 
+/** Builds "alteration-1" onwards. Each is "add 1 cm" unless its fields override that. */
+export function buildAlterations(fieldsList: Partial<Alteration>[]): Alteration[] {
+  return fieldsList.map((fields, index) =>
+    buildAlteration({ id: `alteration-${index + 1}`, direction: "add", amount: 1, ...fields })
+  );
+}
+
 export function buildReview(fields: Partial<Review> = {}): Review {
   return {
     id: "review-1",

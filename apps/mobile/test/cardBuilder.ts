@@ -30,7 +30,3 @@ export async function startImageExport(action: "Save image" | "Share"): Promise<
   await pressButton(action);
   await emitCaptureEvent("card-page", "layout", { layout: { width: 540, height: 900 } });
 }
-
-export function listCacheFiles({ fileSystem }: FakeServices): string[] {
-  return [...fileSystem.files.keys()].filter((uri) => uri.startsWith(fileSystem.cacheDirectoryUri));
-}

@@ -1,4 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState, type AppStateStatus } from "react-native";
+import { ScreenStackItem } from "react-native-screens";
 
 import { App } from "@/App";
 import type { ProjectRecords } from "@/domain/journal";
@@ -50,9 +52,33 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl("button", name);
 }
 
+/** Presses a button twice with no render in between. */
+export async function doubleTapButton(name: string): Promise<void> {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushTasks();
+}
+
 export async function enterText(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushTasks();
+}
+
+/** Sends the event of the native back button and back gesture. */
+export async function dismissTopScreen(): Promise<void> {
+  fireEvent(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)!, "dismissed", {
+    nativeEvent: { dismissCount: 1 },
+  });
+  await flushTasks();
+}
+
+/** Calls the listeners that AppState's mock recorded. Clear that mock before each test. */
+export async function emitAppState(appState: AppStateStatus): Promise<void> {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => calls.forEach(([, listener]) => listener(appState)));
 }
 
 /** Launches the app with one project and opens it. */

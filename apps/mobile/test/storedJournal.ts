@@ -6,16 +6,17 @@ import { saveJournal } from "@/stores/persistence/saveJournal";
 
 import { createSolidJpeg } from "./images";
 
-/** Stores the projects as an earlier launch would have, with a small JPEG for every photo file. */
+/** Stores the projects as an earlier launch would have. Each photo file defaults to a small JPEG. */
 export async function storeProjects(
   services: DeviceServices,
-  projects: readonly ProjectRecords[]
+  projects: readonly ProjectRecords[],
+  createFileContent = (_fileName: string): Uint8Array | string => createSolidJpeg(60, 80)
 ): Promise<void> {
   await saveJournal(services.storage, null, createJournal(projects));
   for (const fileName of listPhotoFileNames(projects.flatMap((records) => records.photos))) {
     await services.fileSystem.writeFile(
       services.photoFiles.directoryUri + fileName,
-      createSolidJpeg(60, 80)
+      createFileContent(fileName)
     );
   }
 }

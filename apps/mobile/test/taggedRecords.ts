@@ -1,4 +1,5 @@
 import type { ProjectRecords } from "@/domain/journal";
+import type { ReviewOptions } from "@/domain/reviewSelection";
 
 import {
   buildAlteration,
@@ -9,6 +10,12 @@ import {
   buildProject,
   buildRecords,
 } from "./builders";
+
+export const REVIEW_OPTIONS: ReviewOptions = {
+  language: "en",
+  unit: "cm",
+  formatAlteration: (alteration) => alteration.description,
+};
 
 /**
  * Builds two rounds with two photos each, in which every text is a unique tag, `<owner:name>`.

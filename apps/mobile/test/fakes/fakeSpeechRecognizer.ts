@@ -12,7 +12,7 @@ interface FakeSession {
   end: (failure: RecognitionFailure | null) => void;
 }
 
-/** An on-device recognizer that grants permission. A test speaks through `activeSession` while it listens. */
+/** An on-device recognizer that grants permission. A test emits results through `activeSession`. */
 export function createFakeSpeechRecognizer() {
   const recognizer: SpeechRecognizer & { activeSession: FakeSession | null } = {
     activeSession: null,

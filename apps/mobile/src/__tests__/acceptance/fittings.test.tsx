@@ -7,17 +7,16 @@ import {
   buildProject,
   buildRecords,
 } from "@test/builders";
-import { openFitting, pressButton, pressControl, relaunchApp } from "@test/renderApp";
+import { dismissTopScreen, openFitting, pressButton, pressControl } from "@test/renderApp";
 import { readStoredProjects } from "@test/storedJournal";
 
-it("takes the wearable badge from round 1 when round 2 is marked wearable", async () => {
+it("removes the wearable badge from round 1 when round 2 is marked wearable", async () => {
   const project = buildProject({ wearableFittingId: "fitting-1" });
-  const services = await openFitting(buildRecords({ project, fittings: buildFittingChain(2) }), 2);
+  await openFitting(buildRecords({ project, fittings: buildFittingChain(2) }), 2);
 
   await pressControl("switch", "Wearable");
+  await dismissTopScreen();
 
-  await relaunchApp(services);
-  await pressButton(project.name);
   const queryBadge = (name: string) =>
     within(screen.getByRole("button", { name })).queryByText("Wearable");
   expect(queryBadge("Round 1")).toBeNull();

@@ -1,4 +1,4 @@
-import { buildAlteration } from "@test/builders";
+import { buildAlterations } from "@test/builders";
 
 import { sumAlterations } from "../alterationSum";
 import { formatLength } from "../length";
@@ -6,11 +6,7 @@ import type { Alteration } from "../schemas/alteration";
 
 /** Each part is "add 1 cm" unless its fields say otherwise. */
 function sumParts(...parts: Partial<Alteration>[]) {
-  return sumAlterations(
-    parts.map((fields, index) =>
-      buildAlteration({ id: `alteration-${index}`, direction: "add", amount: 1, ...fields })
-    )
-  );
+  return sumAlterations(buildAlterations(parts));
 }
 
 it("sums back 1″ and forward ⅜″ to back ⅝″", () => {

@@ -1,16 +1,13 @@
 import { buildAlteration, buildFitting, buildIssue, buildRecords, NOW } from "@test/builders";
+import { exportProjects } from "@test/exportProjects";
 import { buildFullProject } from "@test/fullProject";
 
-import { createJournal } from "../journal";
-import { serializeExport } from "../journalExport";
 import { parseExport } from "../journalImport";
-
-const exportRecords = (records) => serializeExport(createJournal([records]), NOW);
 
 it("exports the format version and every entity, and nothing else", () => {
   const { project, issues, ...otherRecords } = buildFullProject(1);
 
-  expect(JSON.parse(exportRecords(buildFullProject(1)))).toEqual({
+  expect(JSON.parse(exportProjects([buildFullProject(1)]))).toEqual({
     app: "basteline",
     formatVersion: 1,
     exportedAt: NOW,
@@ -40,13 +37,13 @@ it.each([
   const alterations = fields.map((field) => buildAlteration({ issueId: "issue-1", ...field }));
   const records = buildRecords({ fittings: [buildFitting()], issues: [buildIssue()], alterations });
 
-  const [issue] = JSON.parse(exportRecords(records)).issues;
+  const [issue] = JSON.parse(exportProjects([records])).issues;
 
   expect([issue.actualChange, issue.amount, issue.amountUnit]).toEqual(expectedChange);
 });
 
 it("parses text that still has its byte order mark, as Android reads it", () => {
-  const { journal } = parseExport(`\uFEFF${exportRecords(buildRecords())}`);
+  const { journal } = parseExport(`\uFEFF${exportProjects([buildRecords()])}`);
 
   expect([...journal.values()]).toEqual([buildRecords()]);
 });

@@ -12,7 +12,7 @@ import { deleteFitting } from "../fittingDeletion";
 import { listIntegrityErrors } from "../integrity";
 import type { ProjectRecords } from "../journal";
 
-const PARAMETERS = { seed: 20270108, numRuns: 300 };
+const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 300 };
 
 function listTriedIds(records: ProjectRecords, fittingId: string): string[] {
   return listTriedAlterations(records, fittingId).map(({ id }) => id);
@@ -24,7 +24,7 @@ it("leaves no dangling ID, chain cycle or fixed issue without a change after any
     fc.property(createStepsArbitrary(ALL_ACTIONS), (steps) => {
       expect(applySteps(steps).flatMap(listIntegrityErrors)).toEqual([]);
     }),
-    PARAMETERS
+    PROPERTY_OPTIONS
   );
 });
 
@@ -39,6 +39,6 @@ it("never changes what another round of a chain was sewn with by deleting a roun
         );
       }
     }),
-    PARAMETERS
+    PROPERTY_OPTIONS
   );
 });

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { buildAlteration, buildFitting, buildFittingChain, buildRecords } from "@test/builders";
+import { buildAlterations, buildFitting, buildFittingChain, buildRecords } from "@test/builders";
 
 import { deleteFitting } from "../fittingDeletion";
 import type { ProjectRecords } from "../journal";
@@ -18,9 +18,7 @@ const BRANCH_FITTING = buildFitting({
 function buildHistory(...alterations: Partial<Alteration>[]): ProjectRecords {
   return buildRecords({
     fittings: [...buildFittingChain(4), BRANCH_FITTING],
-    alterations: alterations.map((fields, index) =>
-      buildAlteration({ id: `alteration-${index}`, direction: "add", amount: 1, ...fields })
-    ),
+    alterations: buildAlterations(alterations),
   });
 }
 

@@ -1,6 +1,7 @@
 import {
   actionContext,
   buildAlteration,
+  buildAlterations,
   buildCard,
   buildFabric,
   buildFittingChain,
@@ -49,9 +50,7 @@ function buildSource(wearableFittingId: string | null, alterations: Partial<Alte
   return buildRecords({
     project: buildProject({ wearableFittingId }),
     fittings: buildFittingChain(3),
-    alterations: alterations.map((fields, index) =>
-      buildAlteration({ id: `alteration-${index}`, direction: "add", amount: 1, ...fields })
-    ),
+    alterations: buildAlterations(alterations),
   });
 }
 

@@ -1,21 +1,11 @@
 import fc from "fast-check";
 
 import { buildFittingChain, buildPhoto, buildRecords, buildReview } from "@test/builders";
-import { buildTaggedRecords, listTags } from "@test/taggedRecords";
+import { buildTaggedRecords, listTags, REVIEW_OPTIONS } from "@test/taggedRecords";
 
 import { REVIEW_FIELD_NAMES } from "../reviewFields";
-import {
-  buildReviewDraft,
-  createDefaultSelection,
-  getSentSelection,
-  type ReviewOptions,
-} from "../reviewSelection";
+import { buildReviewDraft, createDefaultSelection, getSentSelection } from "../reviewSelection";
 
-const options: ReviewOptions = {
-  language: "en",
-  unit: "cm",
-  formatAlteration: (alteration) => alteration.description,
-};
 const records = buildTaggedRecords();
 const reviewTarget = { records, fitting: records.fittings[1] };
 const compareTarget = { ...reviewTarget, compareFitting: records.fittings[0] };
@@ -28,7 +18,7 @@ function assertForEverySelection(assertDraft) {
   });
   fc.assert(
     fc.property(targets, selections, (target, selection) => {
-      assertDraft(buildReviewDraft(target, selection, options), selection);
+      assertDraft(buildReviewDraft(target, selection, REVIEW_OPTIONS), selection);
     }),
     { seed: 1, numRuns: 300 }
   );
@@ -72,7 +62,7 @@ describe("for every selection", () => {
 it("puts the earlier round of a comparison in compareFields and comparePhotos", () => {
   const selection = { fieldNames: ["notes" as const], photoIds: ["photo-1", "photo-3"] };
 
-  expect(buildReviewDraft(compareTarget, selection, options)).toMatchObject({
+  expect(buildReviewDraft(compareTarget, selection, REVIEW_OPTIONS)).toMatchObject({
     request: {
       kind: "compare",
       fields: { round: 2, notes: "<notes:second>" },
@@ -86,7 +76,7 @@ it("puts the earlier round of a comparison in compareFields and comparePhotos", 
 it("does not count markers as a selection without their photo", () => {
   const selection = { fieldNames: ["markers" as const], photoIds: [] };
 
-  expect(buildReviewDraft(reviewTarget, selection, options).sentFields).toEqual([]);
+  expect(buildReviewDraft(reviewTarget, selection, REVIEW_OPTIONS).sentFields).toEqual([]);
 });
 
 describe("the default selection", () => {

@@ -1,8 +1,8 @@
 import { deletePhotos } from "@/domain/photos";
 import { deleteProject, putProject } from "@/domain/projects";
 import {
+  backUpProjects,
   corruptJournal,
-  createBackup,
   createInstance,
   launchInstance,
   readContent,
@@ -14,20 +14,20 @@ import { buildFullProject, buildFullProjects } from "@test/fullProject";
 
 import { deleteAllData } from "../deleteAllData";
 
-const [first, second] = buildFullProjects(2);
-const third = buildFullProject(3);
+const [firstProject, secondProject] = buildFullProjects(2);
+const thirdProject = buildFullProject(3);
 const deleteFirstPhoto = (records) => deletePhotos(records, ["photo-1"]);
 
 function updateJournal(update) {
   return ({ stores }) => stores.journalStore.getState().updateJournal(update);
 }
 
-async function restoreSecondAndThird(instance) {
-  await restoreFile(instance, await createBackup(await createInstance([second, third])));
+async function restoreTwoProjects(instance) {
+  await restoreFile(instance, await backUpProjects([secondProject, thirdProject]));
 }
 
 async function createUnreadableInstance() {
-  const { services } = await createInstance([first, second]);
+  const { services } = await createInstance([firstProject, secondProject]);
   corruptJournal(services);
   return launchInstance(services);
 }
@@ -41,39 +41,39 @@ const OPERATIONS = [
   },
   {
     name: "a save",
-    arrange: () => createInstance([first, second]),
+    arrange: () => createInstance([firstProject, secondProject]),
     act: updateJournal((journal) =>
       putProject(journal, deleteFirstPhoto(journal.get("project-1")))
     ),
-    expectedProjects: [deleteFirstPhoto(first), second],
+    expectedProjects: [deleteFirstPhoto(firstProject), secondProject],
   },
   {
     name: "a cascade delete",
-    arrange: () => createInstance([first, second]),
+    arrange: () => createInstance([firstProject, secondProject]),
     act: updateJournal((journal) => deleteProject(journal, "project-1")),
-    expectedProjects: [second],
+    expectedProjects: [secondProject],
   },
   {
     name: "a restore",
-    arrange: () => createInstance([first, second]),
-    act: restoreSecondAndThird,
-    expectedProjects: [first, second, third],
+    arrange: () => createInstance([firstProject, secondProject]),
+    act: restoreTwoProjects,
+    expectedProjects: [firstProject, secondProject, thirdProject],
   },
   {
     name: "a restore into a new install",
     arrange: () => createInstance(),
-    act: restoreSecondAndThird,
-    expectedProjects: [second, third],
+    act: restoreTwoProjects,
+    expectedProjects: [secondProject, thirdProject],
   },
   {
     name: "a restore over an unreadable journal",
     arrange: createUnreadableInstance,
-    act: restoreSecondAndThird,
-    expectedProjects: [second, third],
+    act: restoreTwoProjects,
+    expectedProjects: [secondProject, thirdProject],
   },
   {
     name: "Delete all",
-    arrange: () => createInstance([first, second]),
+    arrange: () => createInstance([firstProject, secondProject]),
     act: ({ stores, services }) => deleteAllData(stores, services),
     expectedProjects: [],
   },

@@ -48,7 +48,7 @@ it("writes one chunk and the manifest for an edit of one record", async () => {
   ]);
 });
 
-it("does not split a full chunk when one of its records grows a little", async () => {
+it("does not split a full chunk when one of its records grows by about 5 KB", async () => {
   const { storage, journal, stored } = await storeFullProjects(100);
   const records = patchProject(journal.get("project-1"), { cuttingNotes: LONG_TEXT.repeat(2) });
 

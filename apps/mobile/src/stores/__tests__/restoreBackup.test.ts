@@ -1,9 +1,9 @@
 import fc from "fast-check";
 
 import { createJournal } from "@/domain/journal";
-import { serializeExport } from "@/domain/journalExport";
 import { patchProject } from "@/domain/projects";
 import {
+  backUpProjects,
   corruptJournal,
   createBackup,
   createInstance,
@@ -12,15 +12,13 @@ import {
   readContent,
   restoreFile,
 } from "@test/appInstance";
-import { NOW } from "@test/builders";
+import { exportProjects } from "@test/exportProjects";
 import { buildFullProject, buildFullProjects } from "@test/fullProject";
 
 import { deleteAllData } from "../deleteAllData";
 import { listQuarantinedPhotos, readQuarantinedDumps } from "../quarantine";
 
-const [first, second] = buildFullProjects(2);
-const exportProjects = (...projects) => serializeExport(createJournal(projects), NOW);
-const backUpProjects = async (...projects) => createBackup(await createInstance(projects));
+const [firstProject, secondProject] = buildFullProjects(2);
 
 it("gives an equal journal and equal photo bytes after a backup, Delete all and a restore", async () => {
   const textsArbitrary = fc.array(fc.string({ unit: "binary" }), { minLength: 1, maxLength: 4 });
@@ -49,28 +47,28 @@ it("gives an equal journal and equal photo bytes after a backup, Delete all and 
 });
 
 it("adds an absent project and keeps the phone's version of a present one", async () => {
-  const editedFirst = patchProject(first, { name: "Renamed on the phone" });
+  const editedFirst = patchProject(firstProject, { name: "Renamed on the phone" });
   const instance = await createInstance([editedFirst]);
 
-  const plan = await restoreFile(instance, await backUpProjects(first, second));
+  const plan = await restoreFile(instance, await backUpProjects([firstProject, secondProject]));
 
-  expect(getJournal(instance)).toEqual(createJournal([editedFirst, second]));
+  expect(getJournal(instance)).toEqual(createJournal([editedFirst, secondProject]));
   expect(plan.skippedProjects).toEqual([editedFirst.project]);
 });
 
 it("does not overwrite a photo file", async () => {
-  const instance = await createInstance([first]);
+  const instance = await createInstance([firstProject]);
   const uri = `${instance.services.photoFiles.directoryUri}photo-1.jpg`;
   await instance.services.fileSystem.writeFile(uri, "phone version");
 
-  await restoreFile(instance, await backUpProjects(first, second));
+  await restoreFile(instance, await backUpProjects([firstProject, secondProject]));
 
   expect(await instance.services.fileSystem.readText(uri)).toBe("phone version");
 });
 
 it("writes nothing when it is repeated", async () => {
   const instance = await createInstance();
-  const zip = await backUpProjects(first);
+  const zip = await backUpProjects([firstProject]);
   await restoreFile(instance, zip);
   const setItem = jest.spyOn(instance.services.storage, "setItem");
   const moveFile = jest.spyOn(instance.services.fileSystem, "moveFile");
@@ -83,27 +81,29 @@ it("writes nothing when it is repeated", async () => {
 it("restores the JSON alone with its photos missing", async () => {
   const instance = await createInstance();
 
-  const plan = await restoreFile(instance, exportProjects(first));
+  const plan = await restoreFile(instance, exportProjects([firstProject]));
 
-  expect(getJournal(instance)).toEqual(createJournal([first]));
+  expect(getJournal(instance)).toEqual(createJournal([firstProject]));
   expect(plan.missingPhotoCount).toBe(1);
 });
 
 it("adds the missing photo files of a project that the phone has", async () => {
   const instance = await createInstance();
-  await restoreFile(instance, exportProjects(first));
+  await restoreFile(instance, exportProjects([firstProject]));
 
-  const plan = await restoreFile(instance, await backUpProjects(first));
+  const plan = await restoreFile(instance, await backUpProjects([firstProject]));
 
-  expect(await readContent(instance)).toEqual(await readContent(await createInstance([first])));
+  expect(await readContent(instance)).toEqual(
+    await readContent(await createInstance([firstProject]))
+  );
   expect(plan.recoveredPhotoCount).toBe(1);
 });
 
 it("fails a review that was pending in the backup", async () => {
   const instance = await createInstance();
-  const reviews = [{ ...first.reviews[0], status: "pending" }];
+  const reviews = [{ ...firstProject.reviews[0], status: "pending" }];
 
-  await restoreFile(instance, exportProjects({ ...first, reviews }));
+  await restoreFile(instance, exportProjects([{ ...firstProject, reviews }]));
 
   expect(getJournal(instance).get("project-1").reviews).toMatchObject([
     { status: "failed", error: "interrupted" },
@@ -114,18 +114,18 @@ it.each([
   ["project-1", "project-1"],
   ["project-9", null],
 ])("restores copiedFromId %s as %s", async (copiedFromId, expectedId) => {
-  const instance = await createInstance([first]);
+  const instance = await createInstance([firstProject]);
 
-  await restoreFile(instance, exportProjects(patchProject(second, { copiedFromId })));
+  await restoreFile(instance, exportProjects([patchProject(secondProject, { copiedFromId })]));
 
   expect(getJournal(instance).get("project-2").project.copiedFromId).toBe(expectedId);
 });
 
 describe("over an unreadable journal", () => {
   async function recoverFirstProject() {
-    const { services } = await createInstance([first, second]);
+    const { services } = await createInstance([firstProject, secondProject]);
     const corruptKey = corruptJournal(services);
-    await restoreFile(await launchInstance(services), exportProjects(first));
+    await restoreFile(await launchInstance(services), exportProjects([firstProject]));
     return { corruptKey, ...(await launchInstance(services)) };
   }
 
@@ -137,7 +137,7 @@ describe("over an unreadable journal", () => {
     ]);
   });
 
-  it("moves aside the photos that the backup does not reference", async () => {
+  it("quarantines the photos that the backup does not reference", async () => {
     const { services } = await recoverFirstProject();
 
     const files = await listQuarantinedPhotos(services);
@@ -152,9 +152,9 @@ describe("over an unreadable journal", () => {
   it("returns those photos when their project is restored later", async () => {
     const instance = await recoverFirstProject();
 
-    await restoreFile(instance, exportProjects(second));
+    await restoreFile(instance, exportProjects([secondProject]));
 
-    const expectedContent = await readContent(await createInstance([first, second]));
+    const expectedContent = await readContent(await createInstance([firstProject, secondProject]));
     expect(await readContent(instance)).toEqual(expectedContent);
   });
 });

@@ -1,7 +1,6 @@
 import { strToU8, unzipSync, zipSync } from "fflate";
 
 import { createJournal } from "@/domain/journal";
-import { serializeExport } from "@/domain/journalExport";
 import {
   createBackup,
   createInstance,
@@ -10,10 +9,11 @@ import {
   restoreFile,
 } from "@test/appInstance";
 import { NOW } from "@test/builders";
+import { exportProjects } from "@test/exportProjects";
 import { buildFullProjects } from "@test/fullProject";
 
-const [first, second, phoneProject] = buildFullProjects(3);
-const json = serializeExport(createJournal([first, second]), NOW);
+const [firstProject, secondProject, phoneProject] = buildFullProjects(3);
+const json = exportProjects([firstProject, secondProject]);
 const jsonBytes = strToU8(json);
 const zip = zipSync({ "journal.json": jsonBytes });
 
@@ -39,7 +39,7 @@ it.each([
 
   await restoreFile(instance, content);
 
-  expect(getJournal(instance)).toEqual(createJournal([first, second]));
+  expect(getJournal(instance)).toEqual(createJournal([firstProject, secondProject]));
 });
 
 it.each([
@@ -47,7 +47,7 @@ it.each([
   ["by macOS", (path) => [`backup/${path}`, `__MACOSX/backup/._${path.split("/").at(-1)}`]],
   ["with backslashes", (path) => [`backup/${path}`.replaceAll("/", "\\")]],
 ])("restores the same content from a backup zipped again %s", async (_name, listPaths) => {
-  const source = await createInstance([first, second]);
+  const source = await createInstance([firstProject, secondProject]);
   const entries = Object.entries(unzipSync(await createBackup(source))).flatMap(([path, bytes]) =>
     listPaths(path).map((newPath) => [newPath, bytes])
   );

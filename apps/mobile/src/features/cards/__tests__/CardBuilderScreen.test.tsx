@@ -8,12 +8,8 @@ import {
   buildProject,
   buildRecords,
 } from "@test/builders";
-import {
-  emitCaptureEvent,
-  listCacheFiles,
-  openCardBuilder,
-  startImageExport,
-} from "@test/cardBuilder";
+import { listCacheFileNames } from "@test/cacheFiles";
+import { emitCaptureEvent, openCardBuilder, startImageExport } from "@test/cardBuilder";
 import { flushTasks, openProject, pressButton, pressControl } from "@test/renderApp";
 import { readStoredProjects } from "@test/storedJournal";
 
@@ -40,7 +36,7 @@ describe("settings", () => {
     expect(screen.getByRole("button", { name: "Close" })).toBeOnTheScreen();
   });
 
-  it("leaves out an issue that the user deselects", async () => {
+  it("omits an issue that the user deselects", async () => {
     const { clipboard } = await openCardBuilder(records);
 
     await pressButton(/^Issues, changes and photos/);
@@ -151,19 +147,19 @@ describe("images", () => {
     await startImageExport("Save image");
 
     expect(screen.getByText("Image saved to your photos")).toBeOnTheScreen();
-    expect(listCacheFiles(services)).toEqual([]);
+    expect(await listCacheFileNames(services)).toEqual([]);
   });
 
   it("keeps shared files for the receiving app until the builder closes", async () => {
     const services = await openCardBuilder(records);
     await startImageExport("Share");
     await waitFor(() => expect(screen.getByRole("button", { name: "Share" })).toBeEnabled());
-    expect(listCacheFiles(services)).toHaveLength(1);
+    expect(await listCacheFileNames(services)).toHaveLength(1);
 
     screen.unmount();
     await flushTasks();
 
-    expect(listCacheFiles(services)).toEqual([]);
+    expect(await listCacheFileNames(services)).toEqual([]);
   });
 
   it("links to the system settings when saving is denied", async () => {
@@ -182,9 +178,10 @@ describe("images", () => {
 
     await startImageExport("Share");
 
+    expect(services.shareSheet.shareFiles).toHaveBeenCalled();
     expect(screen.queryByRole("alert")).toBeNull();
     expect(await readStoredCards(services)).toEqual([]);
-    expect(listCacheFiles(services)).toEqual([]);
+    expect(await listCacheFileNames(services)).toEqual([]);
   });
 
   it("reports a failed capture and allows another attempt", async () => {

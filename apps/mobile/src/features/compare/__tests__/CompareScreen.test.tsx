@@ -1,5 +1,4 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import type { ProjectRecords } from "@/domain/journal";
 import type { Review } from "@/domain/schemas/review";
@@ -12,7 +11,8 @@ import {
   buildReview,
 } from "@test/builders";
 import { createFakeServices } from "@test/createFakeServices";
-import { flushTasks, openProject, pressButton, pressControl } from "@test/renderApp";
+import { fireGesture } from "@test/photoEditorDriver";
+import { openProject, pressButton, pressControl } from "@test/renderApp";
 
 const PATTERN_CHANGES = ["", "Traced a new front", "Traced a new facing"];
 
@@ -26,7 +26,6 @@ async function openCompare(fields: Partial<ProjectRecords> = {}, services = crea
   });
   await openProject(records, services);
   await pressButton("Compare");
-  await flushTasks();
 }
 
 function buildComparison(fields: Partial<Review>) {
@@ -155,8 +154,7 @@ describe("photos", () => {
     const slider = await openSlider();
     fireEvent(slider, "layout", { nativeEvent: { layout: { width: 400 } } });
 
-    fireGestureHandler(getByGestureTestId("photo-slider"), [{ x: 200 }, { x }]);
-    await flushTasks();
+    await fireGesture("photo-slider", [{ x: 200 }, { x }]);
 
     expect(slider).toHaveAccessibilityValue({ now: expectedPercent });
   });
@@ -178,6 +176,7 @@ describe("AI compare", () => {
 
     await openCompare({}, services);
 
+    expect(services.apiTransport.fetch).toHaveBeenCalled();
     expect(screen.getByRole("button", { name: "AI compare" })).toBeEnabled();
   });
 

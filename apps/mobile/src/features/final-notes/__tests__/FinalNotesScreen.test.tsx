@@ -140,12 +140,17 @@ it("reports a failed copy", async () => {
   expect(screen.getByRole("alert")).toHaveTextContent(/Could not copy/);
 });
 
-it("warns on screen and in the copied text when no round is wearable", async () => {
+it("warns on screen when no round is wearable", async () => {
+  await openFinalNotes(buildTrousers({ wearableFittingId: null }));
+
+  expect(screen.getByText(/No round is marked wearable/)).toBeOnTheScreen();
+});
+
+it("warns in the copied text when no round is wearable", async () => {
   const { clipboard } = await openFinalNotes(buildTrousers({ wearableFittingId: null }));
 
   await pressButton("Copy");
 
-  expect(screen.getByText(/No round is marked wearable/)).toBeOnTheScreen();
   expect(clipboard.text).toMatch(/No round is marked wearable.*\n.*repeat round 3/);
 });
 

@@ -63,6 +63,7 @@ it("adds an issue with the test to try and no alteration", async () => {
       issues: [
         {
           guideEntryId: "bustStrain",
+          title: "Lines radiate from the bust",
           area: "bust",
           description: expect.stringContaining("Test to try: Slash a cross"),
         },

@@ -18,7 +18,7 @@ function listParagraphs(round: number, fields: Partial<ProjectRecords>): string[
   return describeDeletion(createI18n("en").t, records, records.fittings[round - 1]).split("\n\n");
 }
 
-it("says what goes and what moves when another round follows", () => {
+it("lists the deleted and the moved records when another round follows", () => {
   const paragraphs = listParagraphs(1, {
     photos: [buildPhoto(), buildPhoto({ id: "photo-2" })],
     reviews: [buildReview()],
@@ -32,7 +32,7 @@ it("says what goes and what moves when another round follows", () => {
   ]);
 });
 
-it("says what is rolled back when no round follows", () => {
+it("lists what is rolled back when no round follows", () => {
   const paragraphs = listParagraphs(2, {
     project: buildProject({ wearableFittingId: "fitting-2" }),
     issues: [buildIssue({ status: "fixed" })],
@@ -68,7 +68,7 @@ describe("describeDeletionConflict for round 2 of 3", () => {
     expect(describeConflict([...buildFittingChain(3), branch])).toContain("round 4 was not");
   });
 
-  it("names a round that has no room for the moved text", () => {
+  it("names a round whose length limit the moved text would exceed", () => {
     const fittings = buildFittingChain(3).map((fitting) => ({
       ...fitting,
       patternChanges: "a".repeat(10_000),

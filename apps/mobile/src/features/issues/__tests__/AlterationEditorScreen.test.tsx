@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { enterText, pressButton, pressControl } from "@test/renderApp";
 import { readStoredProjects } from "@test/storedJournal";
 
-import { alteration, openEditor, saveAndRead } from "./editorSteps";
+import { alteration, openEditor, saveRecords } from "./editorSteps";
 
 describe("alteration editor", () => {
   it("adds a change that answers no issue, with a fraction key", async () => {
@@ -15,7 +15,7 @@ describe("alteration editor", () => {
     await enterText("Amount", "1");
     await pressControl("radio", "⅝");
 
-    expect((await saveAndRead(services)).alterations).toMatchObject([
+    expect((await saveRecords(services)).alterations).toMatchObject([
       {
         fittingId: "fitting-2",
         issueId: null,
@@ -49,7 +49,7 @@ describe("alteration editor", () => {
 
     await pressButton(alteration.description);
 
-    expect((await saveAndRead(services)).alterations[1]).toMatchObject({
+    expect((await saveRecords(services)).alterations[1]).toMatchObject({
       description: alteration.description,
       area: "bust",
       amountBasis: "perSide",
@@ -62,7 +62,7 @@ describe("alteration editor", () => {
 
     await pressControl("switch", "Undone");
 
-    expect((await saveAndRead(services)).alterations).toEqual([
+    expect((await saveRecords(services)).alterations).toEqual([
       { ...alteration, revertedAtFittingId: "fitting-2" },
     ]);
   });

@@ -20,7 +20,7 @@ export async function openEditor(buttonName: string, fields: Partial<ProjectReco
   return services;
 }
 
-export async function saveAndRead(services: FakeServices): Promise<ProjectRecords> {
+export async function saveRecords(services: FakeServices): Promise<ProjectRecords> {
   await pressButton("Save");
   return (await readStoredProjects(services))[0];
 }

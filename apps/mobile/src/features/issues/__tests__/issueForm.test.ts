@@ -17,7 +17,7 @@ function parseForm(
   return schema.safeParse({ ...values, title: "Baggy front crotch", alterations, ...fields });
 }
 
-it("leaves a blank change out", () => {
+it("omits a blank change", () => {
   expect(parseForm(" ", { description: " " }).data?.alterations).toEqual([]);
 });
 

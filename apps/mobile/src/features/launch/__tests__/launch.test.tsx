@@ -8,24 +8,24 @@ import {
   PREFERENCES_KEY,
 } from "@/stores/persistence/storageKeys";
 import { hasQuarantine } from "@/stores/quarantine";
-import { corruptJournal, createBackup, createInstance } from "@test/appInstance";
+import { backUpProjects, corruptJournal, createInstance } from "@test/appInstance";
 import { buildFullProjects } from "@test/fullProject";
 import { enterText, pressButton, renderApp } from "@test/renderApp";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), reloadAppAsync: jest.fn() }));
 
 const EMPTY_STATE_TITLE = "Every good fit starts with a first muslin";
-const [first, second] = buildFullProjects(2);
+const [firstProject, secondProject] = buildFullProjects(2);
 
 async function openRecovery() {
-  const { services } = await createInstance([first]);
+  const { services } = await createInstance([firstProject]);
   const corruptKey = corruptJournal(services);
   await renderApp({ services });
   return { services, corruptKey };
 }
 
 async function restoreSecondProject({ documentPicker }) {
-  documentPicker.content = await createBackup(await createInstance([second]));
+  documentPicker.content = await backUpProjects([secondProject]);
   await pressButton("Restore a backup");
   await pressButton("Choose a file");
   await pressButton("Restore");
@@ -37,7 +37,7 @@ function readSharedValues({ shareSheet }) {
 
 describe("recovery", () => {
   it("opens the journal on Retry after a temporary failure", async () => {
-    const { services } = await createInstance([first]);
+    const { services } = await createInstance([firstProject]);
     jest.spyOn(services.storage, "multiGet").mockRejectedValueOnce(new Error("database is locked"));
     await renderApp({ services });
 
@@ -72,7 +72,7 @@ describe("recovery", () => {
     expect(await screen.findByRole("button", { name: "Project 2" })).toBeOnTheScreen();
   });
 
-  it("lets Settings share the journal that a restore set aside", async () => {
+  it("lets Settings share the journal that a restore quarantined", async () => {
     const { services, corruptKey } = await openRecovery();
     await restoreSecondProject(services);
     await pressButton("Settings");
@@ -83,7 +83,7 @@ describe("recovery", () => {
     expect(readSharedValues(services)[corruptKey]).toBe("[{");
   });
 
-  it("lets Settings delete the journal that a restore set aside", async () => {
+  it("lets Settings delete the journal that a restore quarantined", async () => {
     const { services } = await openRecovery();
     await restoreSecondProject(services);
     await pressButton("Settings");
@@ -107,7 +107,7 @@ describe("recovery", () => {
 
   it("finishes on Retry a deletion that failed again at launch", async () => {
     jest.spyOn(console, "warn").mockImplementationOnce(() => {});
-    const { services } = await createInstance([first]);
+    const { services } = await createInstance([firstProject]);
     services.storage.values.set(PENDING_DELETION_KEY, "pending");
     jest.spyOn(services.fileSystem, "deleteDirectory").mockRejectedValueOnce(new Error("busy"));
     await renderApp({ services });
@@ -118,9 +118,9 @@ describe("recovery", () => {
   });
 });
 
-it("offers a restart after a render error and touches no data", async () => {
+it("offers a restart after a render error and modifies no data", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation();
-  const services = await renderApp({ projects: [first] });
+  const services = await renderApp({ projects: [firstProject] });
   const expectedData = [new Map(services.storage.values), new Map(services.fileSystem.files)];
   Object.defineProperty(services, "appVersion", {
     get() {

@@ -2,10 +2,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 
 import type { Photo } from "@/domain/schemas/photo";
-import { buildFitting, buildPhoto, buildRecords } from "@test/builders";
+import { buildPhoto } from "@test/builders";
 import type { FakeServices } from "@test/createFakeServices";
 import { dragOnCanvas, tapCanvas } from "@test/photoEditorDriver";
-import { enterText, flushTasks, openFitting, pressButton, pressControl } from "@test/renderApp";
+import { openPhotoViewer } from "@test/photoScreens";
+import { enterText, flushTasks, pressButton, pressControl } from "@test/renderApp";
 import { readStoredProjects } from "@test/storedJournal";
 
 const MASK = { x: 0, y: 0, w: 0.5, h: 0.25, style: "solid" } as const;
@@ -17,15 +18,9 @@ const EDITABLE_PHOTO = buildPhoto({
 });
 
 async function openEditor(tool: string, ...photos: Photo[]): Promise<FakeServices> {
-  const services = await openViewer(...photos);
+  const services = await openPhotoViewer({ photos });
   await pressButton("Edit");
   await pressControl("radio", tool);
-  return services;
-}
-
-async function openViewer(...photos: Photo[]): Promise<FakeServices> {
-  const services = await openFitting(buildRecords({ fittings: [buildFitting()], photos }));
-  await pressButton(/^View photo 1/);
   return services;
 }
 
@@ -89,8 +84,8 @@ describe("hide face", () => {
     expect((await savePhoto(services)).masks).toEqual([{ ...MASK, style: "blur" }]);
   });
 
-  it("says that saved boxes are permanent when the kept original is lost", async () => {
-    const services = await openViewer(EDITABLE_PHOTO);
+  it("says that saved boxes are permanent when the kept original is missing", async () => {
+    const services = await openPhotoViewer({ photos: [EDITABLE_PHOTO] });
     await services.photoFiles.deleteFiles(["original.jpg"]);
 
     await pressButton("Hide face");
@@ -195,7 +190,7 @@ it("changes nothing when the user discards the edit", async () => {
 });
 
 it("explains that a missing file cannot be edited", async () => {
-  const services = await openViewer(buildPhoto());
+  const services = await openPhotoViewer({ photos: [buildPhoto()] });
   await services.photoFiles.deleteFiles(["photo-1.jpg"]);
 
   await pressButton("Edit");

@@ -1,31 +1,22 @@
 import { screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 
-import type { ProjectRecords } from "@/domain/journal";
-import { buildFitting, buildIssue, buildPhoto, buildRecords } from "@test/builders";
-import type { FakeServices } from "@test/createFakeServices";
+import { buildIssue, buildPhoto } from "@test/builders";
 import { fireGesture } from "@test/photoEditorDriver";
-import { openFitting, pressButton, pressControl } from "@test/renderApp";
+import { openPhotoViewer } from "@test/photoScreens";
+import { pressButton, pressControl } from "@test/renderApp";
 import { readStoredProjects } from "@test/storedJournal";
 
-const PHOTOS = [
+const photos = [
   buildPhoto({ markers: [{ id: "marker-1", n: 1, x: 0.5, y: 0.25, label: "Gapes" }] }),
   buildPhoto({ id: "photo-2" }),
 ];
-
-async function openViewer(fields: Partial<ProjectRecords> = {}): Promise<FakeServices> {
-  const services = await openFitting(
-    buildRecords({ fittings: [buildFitting()], photos: PHOTOS, ...fields })
-  );
-  await pressButton("View photo 1");
-  return services;
-}
 
 it.each([
   [-900, "Photo 2"],
   [0, "Photo 1"],
 ])("ends a short swipe at velocity %i on %s", async (velocityX, expectedName) => {
-  await openViewer();
+  await openPhotoViewer({ photos });
 
   await fireGesture("viewer-pan-0", [
     { state: State.BEGAN, translationX: 0 },
@@ -38,7 +29,7 @@ it.each([
 });
 
 it("hides the pins when the marker switch is turned off", async () => {
-  await openViewer();
+  await openPhotoViewer({ photos });
   const pin = screen.getByRole("img", { name: "Marker 1" });
 
   await pressControl("switch", "Show markers");
@@ -47,7 +38,7 @@ it("hides the pins when the marker switch is turned off", async () => {
 });
 
 it("starts an issue that is linked to a marker", async () => {
-  const services = await openViewer();
+  const services = await openPhotoViewer({ photos });
 
   await pressButton("Marker 1, Gapes, Start an issue");
   await pressButton("Save");
@@ -57,33 +48,48 @@ it("starts an issue that is linked to a marker", async () => {
 });
 
 it("opens the issue that a marker already has", async () => {
-  await openViewer({ issues: [buildIssue({ title: "Loose armhole", markerId: "marker-1" })] });
+  await openPhotoViewer({
+    photos,
+    issues: [buildIssue({ title: "Loose armhole", markerId: "marker-1" })],
+  });
 
   await pressButton("Marker 1, Gapes, Issue: Loose armhole");
 
   expect(await screen.findByDisplayValue("Loose armhole")).toBeOnTheScreen();
 });
 
-it("deletes a photo with its files and unlinks its issue", async () => {
-  const services = await openViewer({ issues: [buildIssue({ markerId: "marker-1" })] });
-
+async function deleteOpenPhoto(): Promise<void> {
   await pressButton("Delete");
   await pressButton("Delete photo");
+}
 
-  expect(await readStoredProjects(services)).toMatchObject([
-    { photos: [{ id: "photo-2" }], issues: [{ markerId: null }] },
-  ]);
+it("deletes a photo with its files", async () => {
+  const services = await openPhotoViewer({ photos });
+
+  await deleteOpenPhoto();
+
+  expect(await readStoredProjects(services)).toMatchObject([{ photos: [{ id: "photo-2" }] }]);
   expect(await services.photoFiles.listFileNames()).toEqual([
     "photo-2.jpg",
     "photo-2-thumbnail.jpg",
   ]);
 });
 
-it("returns to the round after its only photo is deleted", async () => {
-  await openViewer({ photos: [buildPhoto()] });
+it("unlinks an issue from the marker of a deleted photo", async () => {
+  const services = await openPhotoViewer({
+    photos,
+    issues: [buildIssue({ markerId: "marker-1" })],
+  });
 
-  await pressButton("Delete");
-  await pressButton("Delete photo");
+  await deleteOpenPhoto();
+
+  expect(await readStoredProjects(services)).toMatchObject([{ issues: [{ markerId: null }] }]);
+});
+
+it("returns to the round after its only photo is deleted", async () => {
+  await openPhotoViewer({ photos: [buildPhoto()] });
+
+  await deleteOpenPhoto();
 
   expect(await screen.findByRole("button", { name: "Request review" })).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { ProjectRecords } from "@/domain/journal";
 import { buildFabric, buildFitting, buildProject, buildRecords } from "@test/builders";
 import {
+  doubleTapButton,
   enterText,
-  flushTasks,
   openProject,
   pressButton,
   pressControl,
@@ -145,11 +145,8 @@ describe("removing a fabric that a round uses", () => {
 
 it("creates one project on a double tap on Save", async () => {
   const services = await startNewProject();
-  const saveButton = screen.getByRole("button", { name: "Save" });
 
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
-  await flushTasks();
+  await doubleTapButton("Save");
 
   expect(await readStoredProjects(services)).toHaveLength(1);
 });

@@ -2,7 +2,7 @@ import { REVIEW_FIELD_NAMES } from "@/domain/reviewFields";
 import { buildReviewDraft } from "@/domain/reviewSelection";
 import { createI18n } from "@/i18n/createI18n";
 import { createFormatters } from "@/i18n/formatters";
-import { buildTaggedRecords, listTags } from "@test/taggedRecords";
+import { buildTaggedRecords, listTags, REVIEW_OPTIONS } from "@test/taggedRecords";
 
 import { formatFieldOption } from "../formatFieldOption";
 
@@ -20,7 +20,7 @@ it.each(REVIEW_FIELD_NAMES)("shows exactly the texts that selecting %s sends", (
   const { request, fieldOptions } = buildReviewDraft(
     { records, fitting, compareFitting },
     { fieldNames: [name], photoIds: ["photo-1", "photo-3"] },
-    { language: "en", unit: "cm", formatAlteration: (alteration) => alteration.description }
+    REVIEW_OPTIONS
   );
   const selectedOption = fieldOptions.find((option) => option.isSelected);
 

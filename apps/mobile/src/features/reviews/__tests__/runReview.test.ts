@@ -6,10 +6,11 @@ import { prepareUploadPhoto } from "@/services/photos/prepareUploadPhoto";
 import { getQuotaQueryKey } from "@/shared/hooks/useQuota";
 import { createAppStores } from "@/stores/AppStores";
 import { buildReview } from "@test/builders";
+import { listCacheFileNames } from "@test/cacheFiles";
 import { createFakeServices } from "@test/createFakeServices";
 import { createJsonResponse, deferNextReview, REVIEW_CONTENT } from "@test/fakes/fakeApiTransport";
 import { readStoredProjects, storeProjects } from "@test/storedJournal";
-import { buildTaggedRecords } from "@test/taggedRecords";
+import { buildTaggedRecords, REVIEW_OPTIONS } from "@test/taggedRecords";
 
 import { runReview } from "../runReview";
 
@@ -25,7 +26,7 @@ async function createPendingReview(fieldNames = []) {
   const draft = buildReviewDraft(
     { records, fitting: records.fittings[0] },
     { fieldNames, photoIds: [photo.id] },
-    { language: "en", unit: "cm", formatAlteration: (alteration) => alteration.description }
+    REVIEW_OPTIONS
   );
   const job = { projectId: "project-1", reviewId: "review-1", draft };
   return {
@@ -59,9 +60,7 @@ it.each([0, 10])("deletes the uploaded copies when %d calls are used", async (us
 
   await startReview();
 
-  expect(await services.fileSystem.listDirectory(services.fileSystem.cacheDirectoryUri)).toEqual(
-    []
-  );
+  expect(await listCacheFileNames(services)).toEqual([]);
 });
 
 it("fails as photoUnavailable when a photo cannot be decoded", async () => {

@@ -1,16 +1,12 @@
 import { strFromU8, unzipSync } from "fflate";
 
 import { createBackup, createInstance } from "@test/appInstance";
+import { listCacheFileNames } from "@test/cacheFiles";
 import { buildFullProjects } from "@test/fullProject";
 
 const projects = buildFullProjects(1);
 
-async function listCachedFileNames({ services: { fileSystem } }) {
-  const files = await fileSystem.listFilesRecursively(fileSystem.cacheDirectoryUri);
-  return files.map((file) => file.name);
-}
-
-it("leaves out kept originals and their names unless they are included", async () => {
+it("omits kept originals and their names unless they are included", async () => {
   const instance = await createInstance(projects);
 
   const entries = unzipSync(await createBackup(instance, { includesOriginals: false }));
@@ -25,7 +21,7 @@ it("leaves out kept originals and their names unless they are included", async (
   ]);
 });
 
-it("backs up the rest when a photo file is missing", async () => {
+it("backs up the other files when a photo file is missing", async () => {
   const instance = await createInstance(projects);
   await instance.services.photoFiles.deleteFiles(["photo-1.jpg", "photo-1-thumbnail.jpg"]);
 
@@ -34,14 +30,13 @@ it("backs up the rest when a photo file is missing", async () => {
   expect(Object.keys(entries)).toEqual(["journal.json", "photos/photo-1-original.jpg"]);
 });
 
-it("leaves only the dated ZIP in the cache", async () => {
+it("leaves only a ZIP named after the local date in the cache", async () => {
   const instance = await createInstance(projects);
+  jest.spyOn(instance.services.clock, "now").mockReturnValue(new Date(2027, 0, 8, 23, 30));
 
   await createBackup(instance);
 
-  expect(await listCachedFileNames(instance)).toEqual([
-    expect.stringMatching(/^basteline-backup-2027-01-0\d\.zip$/),
-  ]);
+  expect(await listCacheFileNames(instance.services)).toEqual(["basteline-backup-2027-01-08.zip"]);
 });
 
 it("reads no photo into memory", async () => {
@@ -80,7 +75,7 @@ it("stops and leaves nothing in the cache when it is aborted", async () => {
 
   await expect(createBackup(instance, options)).rejects.toThrow("aborted after 1 files");
 
-  expect(await listCachedFileNames(instance)).toEqual([]);
+  expect(await listCacheFileNames(instance.services)).toEqual([]);
 });
 
 it("refuses to start without enough space", async () => {

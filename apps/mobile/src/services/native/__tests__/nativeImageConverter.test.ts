@@ -62,7 +62,7 @@ it("reports a failed decode as an unreadable image", async () => {
   await expect(normalizeImage("file:///photo.jpg", 2560)).rejects.toThrow(UnreadableImageError);
 });
 
-it("passes on the error of a failed write", async () => {
+it("propagates the error of a failed write", async () => {
   const writeError = new Error("No space left on device");
   mockManipulator().saveAsync.mockRejectedValue(writeError);
 

@@ -210,7 +210,7 @@ describe("startSession", () => {
     expect(second.onResult).not.toHaveBeenCalled();
   });
 
-  it("never opens the microphone for a session that is stopped at once", async () => {
+  it("never opens the microphone for a session that is stopped immediately", async () => {
     const { stop, outcome } = createNativeSpeechRecognizer().startSession(
       ON_DEVICE_LOCALE,
       jest.fn()

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
-import { AppState, type AppStateStatus } from "react-native";
+import { AppState } from "react-native";
 
 import { buildRecords } from "@test/builders";
 import { createFakeServices, type FakeServices } from "@test/createFakeServices";
-import { enterText, openProject, pressButton, relaunchApp } from "@test/renderApp";
+import { emitAppState, enterText, openProject, pressButton, relaunchApp } from "@test/renderApp";
 import { readStoredProjects } from "@test/storedJournal";
 
 const MICROPHONE_LABEL = "Dictate: Fit notes";
@@ -29,11 +29,6 @@ async function startDictation() {
 
 async function emitInterimResult(transcript: string) {
   await act(async () => recognizer.activeSession.emitResult({ transcript, isFinal: false }));
-}
-
-async function emitAppState(appState: AppStateStatus) {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(async () => calls.forEach(([, listener]) => listener(appState)));
 }
 
 it("shows interim words after the typed text", async () => {
@@ -69,6 +64,7 @@ it("leaves no fitting draft behind when a result arrives during the save", async
   });
 
   await pressButton("Save");
+  expect(services.storage.multiRemove).toHaveBeenCalled();
   await relaunchApp(services);
 
   expect(screen.getByRole("button", { name: "New project" })).toBeOnTheScreen();
@@ -115,7 +111,7 @@ it("listens in the interface language", async () => {
   expect(recognizer.activeSession.locale.languageTag).toBe("zh");
 });
 
-it("explains a failure and keeps the words so far", async () => {
+it("explains a failure and keeps the interim words", async () => {
   await startDictation();
   await emitInterimResult("Pulls");
 

@@ -94,9 +94,12 @@ it("repeats the heading of a section that continues on the next page", () => {
 it.each([
   [42, 1],
   [60, 2],
-])("puts a note of %d lines on %d page(s), avoiding a nearly empty one", (lineCount, expected) => {
-  expect(paginateNote("Baste\n".repeat(lineCount))).toHaveLength(expected);
-});
+])(
+  "puts a note of %d lines on %d page(s), avoiding a nearly empty one",
+  (lineCount, expectedPageCount) => {
+    expect(paginateNote("Baste\n".repeat(lineCount))).toHaveLength(expectedPageCount);
+  }
+);
 
 it("splits no short section between pages", () => {
   const entries = ["Dart", "Hem", "Seam"].map((title) => ({ ...EMPTY_ENTRY, title }));
@@ -115,11 +118,11 @@ it("splits no short section between pages", () => {
   );
 });
 
-it.each(["armhole ", "👩🏽‍🏫", "省，"])("does not break a page inside %j", (run) => {
-  const bodies = listEntries(paginateNote(run.repeat(1500))).map((entry) => entry.body);
+it.each(["armhole ", "👩🏽‍🏫", "省，"])("does not break a page inside %j", (textUnit) => {
+  const bodies = listEntries(paginateNote(textUnit.repeat(1500))).map((entry) => entry.body);
 
   expect(bodies.length).toBeGreaterThan(1);
-  expect(bodies.filter((body) => !body.startsWith(run))).toEqual([]);
+  expect(bodies.filter((body) => !body.startsWith(textUnit))).toEqual([]);
 });
 
 it("pairs portrait photos and gives a landscape photo the full width", () => {
