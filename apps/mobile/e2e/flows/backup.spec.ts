@@ -1,10 +1,7 @@
 import { createSampleJournal } from "../../dev/samples/sampleJournal";
 import { expect, test } from "../support/fixtures";
 
-test("a backup brings back the projects and their photos after Delete all", async ({
-  app,
-  page,
-}) => {
+test("a backup restores the projects and their photos after Delete all", async ({ app, page }) => {
   const projects = createSampleJournal();
   await app.launchApp(projects);
   await app.pressButton("Settings");
@@ -17,7 +14,7 @@ test("a backup brings back the projects and their photos after Delete all", asyn
   await app.pressText("Delete all data");
   await app.enterText("Type DELETE to confirm", "delete");
   await app.pressButton("Delete everything");
-  await app.getText("All data deleted").waitFor();
+  await app.getControl("button", "New project").waitFor();
   expect(await page.evaluate(() => window.preview!.services.photoFiles.listFileNames())).toEqual(
     []
   );
@@ -25,7 +22,7 @@ test("a backup brings back the projects and their photos after Delete all", asyn
   await app.pressButton("Restore a backup");
   await app.chooseFiles("Choose a file", backupPath);
   await app.pressButton("Restore");
-  await app.getText("Backup restored").waitFor();
+  await app.getControl("searchbox", "Search projects").waitFor();
   await page.reload();
 
   for (const { project } of projects) await expect(app.getText(project.name)).toBeVisible();

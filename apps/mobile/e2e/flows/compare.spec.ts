@@ -1,5 +1,6 @@
 import { createSampleDress } from "../../dev/samples/sampleDress";
 import { expect, test } from "../support/fixtures";
+import { dragPointer, getPagePoint } from "../support/photoDriver";
 
 test.beforeEach(async ({ app }) => {
   await app.launchApp([createSampleDress()]);
@@ -10,12 +11,8 @@ test.beforeEach(async ({ app }) => {
 test("the slider follows a drag", async ({ app, page }) => {
   await app.pressControl("radio", "Slider");
   const slider = app.getControl("slider", /^Divider/);
-  const { x, y, width, height } = (await slider.boundingBox())!;
 
-  await slider.hover();
-  await page.mouse.down();
-  await page.mouse.move(x + width / 5, y + height / 2, { steps: 8 });
-  await page.mouse.up();
+  await dragPointer(page, await getPagePoint(slider), await getPagePoint(slider, 0.2));
 
   await expect(slider).toHaveAttribute("aria-valuenow", "20");
 });
@@ -27,6 +24,6 @@ test("an AI comparison from the server appears on Compare and uses the quota", a
 
   await app.goBack();
 
-  await expect(app.getText("Read the full comparison")).toBeVisible();
+  await expect(app.getText(/^This is a sample comparison/)).toBeVisible();
   await expect(app.getControl("button", "AI compare · 9 left today")).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { createSampleDress } from "../../dev/samples/sampleDress";
 import { expect, test } from "../support/fixtures";
 
-test("cutting notes saved in the middle of a dictated sentence survive a reload", async ({
+test("cutting notes saved in the middle of a dictated sentence persist after a reload", async ({
   app,
   page,
 }) => {
@@ -12,7 +12,7 @@ test("cutting notes saved in the middle of a dictated sentence survive a reload"
   await app.pressButton("Dictate: Cutting notes");
   await app.getText("I can reach forward without pulling").waitFor();
   await app.pressButton("Save");
-  await app.getText("Final notes saved").waitFor();
+  await app.getControl("textbox", "Cutting notes").waitFor({ state: "hidden" });
 
   await page.reload();
   await app.pressText("Linen shift dress");

@@ -86,7 +86,7 @@ async function recordThirdRound(app: AppDriver) {
   await expect(app.getControl("switch", "Wearable")).toBeChecked();
 }
 
-test("three rounds of trousers are recorded without a word in the notes", async ({ app, page }) => {
+test("three rounds of trousers are recorded without free-text notes", async ({ app, page }) => {
   await app.launchApp();
   await createProject(app);
   await recordFirstRound(app);

@@ -14,7 +14,7 @@ async function openViewer(app: AppDriver): Promise<void> {
   await app.pressButton("View photo 1");
 }
 
-test("the request that leaves the app has the mask and no metadata", async ({ app, page }) => {
+test("the uploaded photo has the mask and no metadata", async ({ app, page }) => {
   await app.launchApp([buildRecords()]);
   await app.pressText("Linen shift dress");
   await app.pressButton("New fitting");
@@ -26,7 +26,7 @@ test("the request that leaves the app has the mask and no metadata", async ({ ap
   await dragPointer(page, await getPagePoint(canvas, 0.05, 0.05), await getPagePoint(canvas));
   await app.pressControl("switch", /^Keep the original photo/);
   await app.pressButton("Save");
-  await app.getText("Photo saved").waitFor();
+  await canvas.waitFor({ state: "hidden" });
   await app.pressButton("Save");
 
   await app.pressButton("Request review");
@@ -49,7 +49,10 @@ test("the request that leaves the app has the mask and no metadata", async ({ ap
   expect(listMetadataSegments(upload)).toEqual([]);
 });
 
-test("a marker stays on its spot through a dragged crop and a rotation", async ({ app, page }) => {
+test("a marker keeps its image position through a dragged crop and a rotation", async ({
+  app,
+  page,
+}) => {
   await openViewer(app);
   await app.pressButton("Edit");
   const frame = app.getControl("button", /^Crop frame/);
@@ -98,7 +101,7 @@ test("a drag pans a zoomed photo instead of changing it", async ({ app, page }) 
   await expect(app.getText("1 of 2")).toBeVisible();
 });
 
-test("a double tap in the viewer zooms in three times", async ({ app, page }) => {
+test("a double tap in the viewer zooms to a scale of 3", async ({ app, page }) => {
   await openViewer(app);
   const pin = app.getControl("img", "Marker 1");
   const start = await getPagePoint(pin);

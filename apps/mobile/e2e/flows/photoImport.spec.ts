@@ -82,7 +82,7 @@ for (const [name, width, height, expectedHeight] of [
   });
 }
 
-test("an unreadable file is reported and the next photo arrives", async ({ app, page }) => {
+test("an unreadable file is reported and the next photo is imported", async ({ app, page }) => {
   const unreadableFile = { name: "notes.jpg", mimeType: "image/jpeg", buffer: Buffer.from("text") };
 
   const images = await importFiles(app, [unreadableFile, await createQuadrantFile(page, 48, 64)]);

@@ -1,4 +1,4 @@
-import type { Download } from "@playwright/test";
+import type { Download, JSHandle, Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import type { ProjectRecords } from "@/domain/journal";
@@ -6,6 +6,8 @@ import { buildFitting, buildIssue, buildPhoto, buildRecords } from "@test/builde
 
 import type { AppDriver } from "./AppDriver";
 import { expect } from "./fixtures";
+
+const EXPORT_TIMEOUT_MS = 180_000;
 
 /** Round 1 with 30 issues and 8 marked photos, two of them landscape. */
 export function buildLongRound(): ProjectRecords {
@@ -42,16 +44,33 @@ export async function openCardBuilder(
   await app.getControl("button", t("cards.action.share")).waitFor();
 }
 
+/** Records the URIs of the next saveImages call, once it has resolved. */
+function recordSavedImageUris(page: Page): Promise<JSHandle<string[]>> {
+  return page.evaluateHandle(() => {
+    const savedUris: string[] = [];
+    const { photoLibrary } = window.preview!.services;
+    const { saveImages } = photoLibrary;
+    photoLibrary.saveImages = async (uris) => {
+      photoLibrary.saveImages = saveImages;
+      const result = await saveImages(uris);
+      savedUris.push(...uris);
+      return result;
+    };
+    return savedUris;
+  });
+}
+
 /** Presses Save image, which downloads each page in the preview. */
 export async function downloadCardImages(app: AppDriver, t: TFunction): Promise<Download[]> {
   const downloads: Download[] = [];
   const addDownload = (download: Download): number => downloads.push(download);
-  const toast = app.page.getByRole("alert");
-  await toast.waitFor({ state: "hidden" });
+  const savedUris = await recordSavedImageUris(app.page);
   app.page.on("download", addDownload);
   await app.pressButton(t("cards.action.save"));
-  const imageCount = Number((await toast.innerText({ timeout: 180_000 })).match(/\d+/) ?? 1);
-  await expect.poll(() => downloads.length).toBe(imageCount);
+  await app.page.waitForFunction((uris) => uris.length > 0, savedUris, {
+    timeout: EXPORT_TIMEOUT_MS,
+  });
+  await expect.poll(() => downloads.length).toBe((await savedUris.jsonValue()).length);
   app.page.off("download", addDownload);
   return downloads;
 }
