@@ -26,10 +26,10 @@ export const fittings = {
     followUp: "Follow-up",
     makeCard: "Make card",
     followsRound: "Follows round {{round}}",
-    replacesWearable: "Instead of round {{round}}",
+    replacesWearable: "Would replace round {{round}}",
     empty: {
       title: "Nothing recorded yet",
-      message: "Photograph the front, side and back while it is still on.",
+      message: "Photograph the front, side and back while the garment is still on.",
       action: "Add photos and notes",
     },
     issues: "Issues",
@@ -62,12 +62,12 @@ export const fittings = {
     issuesReopen_one: "{{count}} earlier issue is open again.",
     issuesReopen_other: "{{count}} earlier issues are open again.",
     wearableCleared: "The project will have no wearable round.",
-    textMoves: "Its written pattern changes move to round {{round}}.",
+    textMoves: "Its written changes move to round {{round}}.",
     conflictTitle: "Round {{round}} is still needed",
     branchConflict:
-      "A later round was sewn with its changes and round {{round}} was not. Without it, the two cannot be told apart. Delete those changes or the rounds that follow it first.",
+      "A later round was sewn with its changes and round {{round}} was not, so deleting it would mix up their patterns. First delete its changes, or the rounds that follow it.",
     lengthConflict:
-      "Its written pattern changes would move to round {{round}}, which has no room for them. Shorten either text first.",
+      "Its written changes would move to round {{round}}, which has no room for them. Shorten either text first.",
     done: "Fitting deleted",
   },
 } as const;

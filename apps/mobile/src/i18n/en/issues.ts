@@ -14,7 +14,7 @@ export const issues = {
   addFirstChange: "Add a change",
   addChange: "Add another change",
   fromSuggestion: "From the fit review. Saving accepts the suggestion with your edits.",
-  solvedWithoutChange: "Solved in round {{round}}. Add the change that did it below.",
+  solvedWithoutChange: "Solved in round {{round}}. Add your change below.",
   saved: "Issue saved",
   marker: {
     label: "Photo marker",
@@ -22,7 +22,7 @@ export const issues = {
   },
   guide: {
     open: "Open the fit guide",
-    hint: "Not sure what it is? The book opens the fit guide.",
+    hint: "Not sure? Tap the book to open the fit guide.",
     openEntry: "Read in the fit guide",
     replaceTitle: "Replace what you wrote?",
     replaceMessage: "The guide has its own title, body area and description for “{{title}}”.",

@@ -10,7 +10,7 @@ export const projectCopy = {
   },
   chooseRound: "Choose a round",
   changeRound: "Change the round",
-  included: "Copied",
+  included: "To be copied",
   notSet: "Not set",
   noChanges: "No changes. The copy starts from the pattern as it came.",
   excluded: "Not copied",
@@ -26,7 +26,7 @@ export const projectCopy = {
     otherChanges_one: "{{count}} change from a later or separate round",
     otherChanges_other: "{{count}} changes from later or separate rounds",
   },
-  namePlaceholder: "Name the new project",
+  namePlaceholder: "Name the copy",
   editorNotice:
     "Starts from the pattern of “{{name}}”, with any changes and cutting notes. Nothing is stored until you save.",
 } as const;
