@@ -77,7 +77,7 @@ function IssueGroup({ title, children }: PropsWithChildren<{ title: string }>): 
       <Text variant="overline" color="textTertiary" role="heading">
         {title}
       </Text>
-      {children}
+      <Column gap="md">{children}</Column>
     </Column>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { ListCard, Row, spacing, StarRatingInput, SwitchRow, Text } from "@/design-system";
 import { rateFitting, setWearableFitting } from "@/domain/fittings";
 import { findById } from "@/domain/recordList";
+import { useIsNarrowWindow } from "@/shared/hooks/useIsNarrowWindow";
 import { useProjectUpdate } from "@/shared/hooks/useProjectUpdate";
 
 import type { FittingProps } from "./FittingProps";
@@ -13,14 +14,18 @@ import type { FittingProps } from "./FittingProps";
 export function RatingCard({ records, fitting }: FittingProps): ReactElement {
   const { t } = useTranslation();
   const updateProject = useProjectUpdate(records.project.id);
+  // Five 44-point stars leave no room for the label in a narrow window.
+  const hasLabel = !useIsNarrowWindow();
   const wearableFitting = findById(records.fittings, records.project.wearableFittingId);
   const isWearable = wearableFitting?.id === fitting.id;
   return (
     <ListCard>
-      <Row wrap justify="space-between" style={styles.rating}>
-        <Text variant="bodyStrong" style={styles.label}>
-          {t("common.rating")}
-        </Text>
+      <Row wrap justify={hasLabel ? "space-between" : "center"} style={hasLabel && styles.rating}>
+        {hasLabel && (
+          <Text variant="bodyStrong" style={styles.label}>
+            {t("common.rating")}
+          </Text>
+        )}
         <StarRatingInput
           rating={fitting.rating}
           onChange={(rating) =>

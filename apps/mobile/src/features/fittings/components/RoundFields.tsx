@@ -51,5 +51,5 @@ export function RoundFields({ control, earlierFittings }: RoundFieldsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, minWidth: 160 },
+  field: { flexGrow: 1, minWidth: "48%" },
 });

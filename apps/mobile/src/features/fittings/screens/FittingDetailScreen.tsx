@@ -50,10 +50,10 @@ export function FittingDetailScreen({
       <RatingCard records={records} fitting={fitting} />
       <IssuesSection records={records} fitting={fitting} />
       {previousFitting && <GuidanceCard records={records} previousFitting={previousFitting} />}
+      <ReviewsSection records={records} fittingId={fittingId} />
       <AlterationsSection records={records} fitting={fitting} />
       <NoteCard label={t("fittings.patternChanges")} text={fitting.patternChanges} />
       <NoteCard label={t("fittings.notes")} text={fitting.notes} />
-      <ReviewsSection records={records} fittingId={fittingId} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { Column, Row, Text } from "@/design-system";
+import { Column, Row, spacing, Text } from "@/design-system";
 import type { ProjectRecords } from "@/domain/journal";
 import { findProjectCover } from "@/domain/photos";
 import { joinDetails } from "@/i18n/formatters";
@@ -48,7 +49,7 @@ export function ProjectHeader({ records }: { records: ProjectRecords }): ReactEl
           </Text>
         )}
         {project.wearableFittingId !== null && (
-          <Row>
+          <Row style={styles.badge}>
             <WearableBadge />
           </Row>
         )}
@@ -56,3 +57,7 @@ export function ProjectHeader({ records }: { records: ProjectRecords }): ReactEl
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { marginTop: spacing.xs },
+});

@@ -60,7 +60,7 @@ export function TimelineRow({
         <Column fill gap="xs">
           <Row wrap justify="space-between">
             <Text variant="bodyStrong">{t("vocabulary.round", { round: fitting.round })}</Text>
-            <StarRating rating={fitting.rating} />
+            {fitting.rating !== null && <StarRating rating={fitting.rating} />}
           </Row>
           <Text variant="caption" color="textTertiary" numberOfLines={1}>
             {joinDetails([

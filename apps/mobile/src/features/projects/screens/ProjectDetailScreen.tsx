@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -23,6 +23,9 @@ import { ProjectSections } from "../components/ProjectSections";
 import { TimelineRow } from "../components/TimelineRow";
 import { useProjectDeletion } from "../hooks/useProjectDeletion";
 
+/** Past this scroll offset, the navigation header repeats the project's name. */
+const HEADER_TITLE_OFFSET = 96;
+
 export function ProjectDetailScreen({
   navigation,
   route,
@@ -31,6 +34,7 @@ export function ProjectDetailScreen({
   const { projectId } = route.params;
   const records = useProjectRecords(projectId);
   const requestDeletion = useProjectDeletion();
+  const [hasHeaderTitle, setHasHeaderTitle] = useState(false);
   if (!records) return null;
 
   const menuActions: SheetAction[] = [
@@ -53,11 +57,17 @@ export function ProjectDetailScreen({
   ];
   return (
     <Column fill>
-      <ScreenHeader menu={{ title: records.project.name, actions: menuActions }} />
+      <ScreenHeader
+        title={hasHeaderTitle ? records.project.name : ""}
+        menu={{ title: records.project.name, actions: menuActions }}
+      />
       <FlashList
         data={sortFittingsNewestFirst(records.fittings)}
         keyExtractor={(fitting) => fitting.id}
         maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={({ nativeEvent }) =>
+          setHasHeaderTitle(nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)
+        }
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Column gap="md" style={styles.block}>
@@ -97,7 +107,7 @@ export function ProjectDetailScreen({
         )}
         ListEmptyComponent={
           <EmptyState
-            icon="cut-outline"
+            icon="shirt-outline"
             title={t("projects.detail.noFittingsTitle")}
             message={t("projects.detail.noFittingsMessage")}
           />
@@ -120,5 +130,5 @@ export function ProjectDetailScreen({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
   block: { paddingVertical: spacing.md / 2 },
-  halfWidthButton: { minWidth: "45%" },
+  halfWidthButton: { minWidth: "48%" },
 });
