@@ -6,9 +6,9 @@ import {
   type FieldValues,
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { Column, SegmentedControl, TextField } from "@/design-system";
+import { Column, createStyles, radii, SegmentedControl, TextField } from "@/design-system";
 import { LENGTH_UNITS, type LengthUnit } from "@/domain/length";
 
 import { FractionKeys } from "./FractionKeys";
@@ -29,6 +29,7 @@ export function FormLengthField<Values extends FieldValues, Output>({
   units = LENGTH_UNITS,
 }: FormLengthFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -65,6 +66,14 @@ export function FormLengthField<Values extends FieldValues, Output>({
   );
 }
 
-const styles = StyleSheet.create({
-  units: { padding: 1 },
-});
+const useStyles = createStyles((colors) => ({
+  // Extends the control's track to the inner edge of the field's 1-point border.
+  units: {
+    alignSelf: "stretch",
+    justifyContent: "center",
+    padding: 1,
+    borderTopRightRadius: radii.input - 1,
+    borderBottomRightRadius: radii.input - 1,
+    backgroundColor: colors.track,
+  },
+}));

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
-import { createStyles, playHaptic, radii, sizes, Text, Touchable } from "@/design-system";
+import { createStyles, playHaptic, radii, sizes, spacing, Text, Touchable } from "@/design-system";
 
 import {
   createLengthInput,
@@ -63,8 +63,9 @@ export function FractionKeys({ input, onChange }: FractionKeysProps): ReactEleme
 }
 
 const useStyles = createStyles((colors) => ({
-  keys: { flexGrow: 0, marginHorizontal: -KEY_INSET },
-  content: { flexGrow: 1 },
+  // Keys that do not fit scroll under the card's padding to its edge.
+  keys: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg - KEY_INSET },
   touchTarget: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,
@@ -76,6 +77,7 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
+    padding: spacing.xs,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.border,

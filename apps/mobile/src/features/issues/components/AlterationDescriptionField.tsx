@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Column, Icon, ListRow } from "@/design-system";
+import { Column, createStyles, Icon, ListRow, radii, spacing } from "@/design-system";
 import { listAlterationSuggestions } from "@/domain/alterations";
 import { removeById } from "@/domain/recordList";
 import type { Alteration } from "@/domain/schemas/alteration";
@@ -30,6 +30,7 @@ export function AlterationDescriptionField({
 }: AlterationDescriptionFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatPlacement } = useFormatters();
+  const styles = useStyles();
   const { control, setValue } = useFormContext<AlterationFormValues>();
   const input = useWatch({ control, name: `alterations.${index}` });
   const [isSuggesting, setIsSuggesting] = useState(false);
@@ -47,7 +48,7 @@ export function AlterationDescriptionField({
   }
 
   return (
-    <Column>
+    <Column gap="sm">
       <FormTextField
         control={control}
         name={`alterations.${index}.description`}
@@ -56,16 +57,30 @@ export function AlterationDescriptionField({
         autoFocus={autoFocus}
         onFocus={() => setIsSuggesting(true)}
       />
-      {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((suggestion) => (
-        <ListRow
-          key={suggestion.id}
-          title={suggestion.description}
-          titleColor="primary"
-          subtitle={formatPlacement(suggestion)}
-          leading={<Icon name="time-outline" color="textTertiary" />}
-          onPress={() => applySuggestion(suggestion)}
-        />
-      ))}
+      {suggestions.length > 0 && (
+        <Column style={styles.suggestions}>
+          {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((suggestion) => (
+            <ListRow
+              key={suggestion.id}
+              title={suggestion.description}
+              titleColor="primary"
+              subtitle={formatPlacement(suggestion)}
+              leading={<Icon name="time-outline" color="textTertiary" />}
+              onPress={() => applySuggestion(suggestion)}
+            />
+          ))}
+        </Column>
+      )}
     </Column>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  suggestions: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

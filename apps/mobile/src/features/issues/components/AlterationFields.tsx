@@ -22,13 +22,15 @@ export function AmountFields({ index }: { index: number }): ReactElement {
   const { control } = useFormContext<AlterationFormValues>();
   return (
     <>
-      <OptionalChoice
-        name={`alterations.${index}.direction`}
-        dependentName={`alterations.${index}.amount`}
-        label={t("alterations.direction")}
-        valueGroups={DIRECTION_PAIRS}
-        formatValue={(direction) => t(`vocabulary.direction.${direction}`)}
-      />
+      <Field label={t("alterations.direction")}>
+        <OptionalChoice
+          name={`alterations.${index}.direction`}
+          dependentName={`alterations.${index}.amount`}
+          label={t("alterations.direction")}
+          valueGroups={DIRECTION_PAIRS}
+          formatValue={(direction) => t(`vocabulary.direction.${direction}`)}
+        />
+      </Field>
       <FormLengthField
         control={control}
         name={`alterations.${index}.amount`}

@@ -12,7 +12,9 @@ import { PhotoImage } from "@/shared/photos/PhotoImage";
 
 import type { IssueFormValues } from "../issueForm";
 
-const PREVIEW_LONG_EDGE = 88;
+/** The height of the field beside the preview, with its label. */
+const PREVIEW_LONG_EDGE = 72;
+const NO_BREAK_SPACE = "\u00A0";
 
 interface MarkerFieldProps {
   records: ProjectRecords;
@@ -38,7 +40,7 @@ export function MarkerField({ records, fittingId }: MarkerFieldProps): ReactElem
           value: marker.id,
           label: joinDetails([
             marker.label || t("photos.marker.name", { number: marker.n }),
-            source,
+            source.replaceAll(" ", NO_BREAK_SPACE),
           ]),
         }));
     })
