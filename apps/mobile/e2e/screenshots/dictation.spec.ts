@@ -1,13 +1,19 @@
 import { buildRecords } from "@test/builders";
 
-import { test } from "../support/fixtures";
+import { test } from "./sectionFixture";
 
 test.beforeEach(async ({ app }) => {
   await app.launchApp([buildRecords()]);
   await app.pressText("Linen shift dress");
 });
 
-test("online question, failure and listening", async ({ app, page, t, captureState }) => {
+test("online question, failure and listening", async ({
+  app,
+  page,
+  t,
+  captureState,
+  captureSection,
+}) => {
   const microphoneLabel = t("dictation.start", { fieldLabel: t("fittings.notes") });
   await app.setFlag("recognizerOnline");
   await app.setFlag("offline");
@@ -16,7 +22,7 @@ test("online question, failure and listening", async ({ app, page, t, captureSta
   await captureState("dictation-online-question");
 
   await app.pressButton(t("dictation.online.confirm"));
-  await captureState("dictation-failed");
+  await captureSection("dictation-failed", t("fittings.notes"));
 
   await app.setFlag("offline", false);
   await app.pressButton(microphoneLabel);
@@ -24,16 +30,16 @@ test("online question, failure and listening", async ({ app, page, t, captureSta
     .getByText(/pulling$|拉扯$/)
     .last()
     .waitFor();
-  await captureState("dictation-listening");
+  await captureSection("dictation-listening", t("fittings.notes"));
 });
 
 for (const [flag, state] of [
   ["microphoneDenied", "microphone-denied"],
   ["recognizerMissing", "no-recognizer"],
 ] as const) {
-  test(state, async ({ app, t, captureState }) => {
+  test(state, async ({ app, t, captureSection }) => {
     await app.setFlag(flag);
-    await app.pressButton(t("finalNotes.title"));
-    await captureState(`dictation-${state}`);
+    await app.pressButton(t("projects.detail.newFitting"));
+    await captureSection(`dictation-${state}`, t("fittings.notes"));
   });
 }

@@ -14,10 +14,3 @@ export async function openRound(
   await app.pressText(records.project.name);
   await app.pressText(t("vocabulary.round", { round }));
 }
-
-export async function scrollToText(app: AppDriver, text: string): Promise<void> {
-  await app
-    .getText(text)
-    .first()
-    .evaluate((element) => element.scrollIntoView());
-}

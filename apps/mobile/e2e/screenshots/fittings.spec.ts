@@ -1,6 +1,7 @@
 import {
   buildAlteration,
   buildFabric,
+  buildFitting,
   buildFittingChain,
   buildIssue,
   buildPhoto,
@@ -9,9 +10,9 @@ import {
   buildReview,
 } from "@test/builders";
 
-import { openRound, scrollToText } from "./fittingSteps";
+import { openRound } from "./fittingSteps";
+import { test } from "./sectionFixture";
 import { createSampleDress } from "../../dev/samples/sampleDress";
-import { test } from "../support/fixtures";
 
 test("fitting editor", async ({ app, page, t, captureState }) => {
   await app.launchApp([buildRecords()]);
@@ -24,7 +25,7 @@ test("fitting editor", async ({ app, page, t, captureState }) => {
   await captureState("fitting-editor-restored-draft");
 });
 
-test("fitting editor of a follow-up", async ({ app, t, captureState }) => {
+test("fitting editor of a follow-up", async ({ app, t, captureState, captureSection }) => {
   const dress = createSampleDress();
   const issues = dress.issues.map((issue) => ({
     ...issue,
@@ -34,17 +35,14 @@ test("fitting editor of a follow-up", async ({ app, t, captureState }) => {
   await openRound(app, t, { ...dress, issues }, 1);
   await app.pressButton(t("fittings.detail.followUp"));
   await captureState("fitting-editor-follow-up");
-  await scrollToText(app, t("fittings.notes"));
-  await captureState("fitting-editor-follow-up-end");
+  await captureSection("fitting-editor-follow-up-end", t("fittings.notes"));
 });
 
-test("fitting detail", async ({ app, t, captureState }) => {
+test("fitting detail", async ({ app, t, captureState, captureSection }) => {
   await openRound(app, t, createSampleDress(), 2);
   await captureState("fitting-detail-filled");
-  await scrollToText(app, t("fittings.detail.issues"));
-  await captureState("fitting-detail-earlier-issues");
-  await scrollToText(app, t("fittings.detail.changes"));
-  await captureState("fitting-detail-changes");
+  await captureSection("fitting-detail-earlier-issues", t("fittings.detail.issues"));
+  await captureSection("fitting-detail-changes", t("fittings.detail.changes"));
   await app.pressButton(t("common.moreActions"));
   await app.pressButton(t("fittings.detail.deleteFitting"));
   await captureState("fitting-detail-delete-prompt");
@@ -54,7 +52,7 @@ test("fitting detail with pending, done and failed reviews", async ({
   app,
   page,
   t,
-  captureState,
+  captureSection,
 }) => {
   const dress = createSampleDress();
   const reviews = [
@@ -68,8 +66,7 @@ test("fitting detail with pending, done and failed reviews", async ({
   await app.pressButton(t("reviews.request.send"));
   await app.getText(t("reviews.progress.title.review")).waitFor();
   await app.goBack();
-  await scrollToText(app, t("reviews.listTitle"));
-  await captureState("fitting-detail-reviews");
+  await captureSection("fitting-detail-reviews", t("reviews.listTitle"));
 });
 
 test("fitting detail with nothing recorded", async ({ app, t, captureState }) => {
@@ -77,7 +74,20 @@ test("fitting detail with nothing recorded", async ({ app, t, captureState }) =>
   await captureState("fitting-detail-empty");
 });
 
-test("fitting detail at the limits", async ({ app, t, captureState }) => {
+test("fitting detail of a round that a branch depends on", async ({ app, t, captureState }) => {
+  const branchFitting = buildFitting({ id: "fitting-4", round: 4, previousFittingId: "fitting-1" });
+  const records = buildRecords({
+    fittings: [...buildFittingChain(3), branchFitting],
+    alterations: [buildAlteration({ fittingId: "fitting-2", direction: "add", amount: 1.5 })],
+  });
+  await openRound(app, t, records, 2);
+  await app.pressButton(t("common.moreActions"));
+  await app.pressButton(t("fittings.detail.deleteFitting"));
+  await app.getText(t("fittings.deletion.branchConflict", { round: 4 })).waitFor();
+  await captureState("fitting-detail-delete-refused");
+});
+
+test("fitting detail at the limits", async ({ app, t, captureState, captureSection }) => {
   const longText =
     "Diagonal drag lines from the left bust point to the side seam when reaching high";
   const notes = "Pulls when I reach. ".repeat(1000);
@@ -109,8 +119,7 @@ test("fitting detail at the limits", async ({ app, t, captureState }) => {
   });
   await openRound(app, t, records, 30);
   await captureState("fitting-detail-limits");
-  await scrollToText(app, t("fittings.detail.issues"));
-  await captureState("fitting-detail-limits-issues");
+  await captureSection("fitting-detail-limits-issues", t("fittings.detail.issues"));
   await app.pressButton(t("common.moreActions"));
   await app.pressButton(t("fittings.detail.editFitting"));
   await captureState("fitting-editor-limits");

@@ -1,11 +1,11 @@
 import { getGuideIssueText } from "@/domain/fitGuide/guideIssue";
 import { buildAlteration, buildFittingChain, buildIssue, buildRecords } from "@test/builders";
 
-import { openRound, scrollToText } from "./fittingSteps";
+import { openRound } from "./fittingSteps";
+import { test } from "./sectionFixture";
 import { createSampleDress } from "../../dev/samples/sampleDress";
-import { test } from "../support/fixtures";
 
-test("new issue", async ({ app, t, language, captureState }) => {
+test("new issue", async ({ app, t, language, captureState, captureSection }) => {
   await openRound(app, t, createSampleDress(), 3);
   await app.pressButton(t("fittings.detail.addIssue"));
   await captureState("issue-editor-new");
@@ -16,8 +16,7 @@ test("new issue", async ({ app, t, language, captureState }) => {
   await app.pressControl("radio", "⅝");
   await app.pressButton(t("common.save"));
   await app.pressButton(t("common.moreDetails"));
-  await scrollToText(app, t("issues.status"));
-  await captureState("issue-editor-fixed-without-change");
+  await captureSection("issue-editor-fixed-without-change", t("issues.status"));
 
   const guideTitle = getGuideIssueText("armholeGape", language)!.title;
   await app.pressButton(t("issues.guide.open"));
@@ -43,15 +42,15 @@ test("issue from a marker", async ({ app, t, captureState }) => {
   await captureState("issue-editor-from-marker");
 });
 
-test("issue with a history", async ({ app, t, captureState }) => {
+test("issue with a history", async ({ app, t, captureState, captureSection }) => {
   await openRound(app, t, createSampleDress(), 2);
   await app.pressText("Drag lines below the bust");
   await captureState("issue-editor-filled");
   await app.getControl("switch", /./).first().click();
-  await scrollToText(app, t("issues.status"));
-  await captureState("issue-editor-changes");
-  await scrollToText(app, t("issues.history.title"));
-  await captureState("issue-editor-history");
+  await captureSection("issue-editor-changes", t("issues.status"));
+  await captureSection("issue-editor-history", t("issues.history.title"));
+  await app.pressButton(t("issues.deletion.action"));
+  await captureState("issue-editor-delete-prompt");
 });
 
 test("issue solved without a change", async ({ app, t, captureState }) => {
@@ -64,6 +63,7 @@ test("issue solved without a change", async ({ app, t, captureState }) => {
   await app.pressControl("radio", t("vocabulary.followUpResult.resolved"));
   await captureState("fitting-detail-choose-solution");
   await app.pressButton(t("fittings.detail.otherSolution"));
+  await app.getText(t("fittings.detail.chooseSolution")).waitFor({ state: "hidden" });
   await captureState("issue-editor-solved");
 });
 

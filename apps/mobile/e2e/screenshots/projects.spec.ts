@@ -1,5 +1,3 @@
-import type { Locator } from "@playwright/test";
-
 import type { ProjectRecords } from "@/domain/journal";
 import { patchProject } from "@/domain/projects";
 import {
@@ -11,8 +9,8 @@ import {
   buildRecords,
 } from "@test/builders";
 
+import { test } from "./sectionFixture";
 import { createSampleJournal } from "../../dev/samples/sampleJournal";
-import { test } from "../support/fixtures";
 
 const LONG_NAME =
   "Double-breasted wool melton coat with a storm flap, welt pockets and a half belt";
@@ -43,10 +41,6 @@ function createJournal(): ProjectRecords[] {
   ];
 }
 
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => element.scrollIntoView());
-}
-
 test("projects", async ({ app, t, captureState }) => {
   await app.launchApp();
   await captureState("projects-empty");
@@ -56,23 +50,21 @@ test("projects", async ({ app, t, captureState }) => {
   await captureState("projects-no-result");
 });
 
-test("project detail", async ({ app, t, captureState }) => {
+test("project detail", async ({ app, t, captureState, captureSection }) => {
   await app.launchApp(createJournal());
   await app.pressText("Bias-cut skirt");
   await captureState("project-detail-no-fittings");
   await app.goBack();
   await app.pressText("Linen shift dress");
   await captureState("project-detail-wearable");
-  await scrollToTop(app.getText(t("finalNotes.cuttingNotes")));
-  await captureState("project-detail-changes");
-  await scrollToTop(app.getText(t("projects.cards.title")));
-  await captureState("project-detail-cards");
+  await captureSection("project-detail-changes", t("finalNotes.cuttingNotes"));
+  await captureSection("project-detail-cards", t("projects.cards.title"));
   await app.pressButton(t("common.moreActions"));
   await app.pressButton(t("projects.deletion.action"));
   await captureState("project-detail-delete-prompt");
 });
 
-test("project extremes", async ({ app, t, captureState }) => {
+test("project extremes", async ({ app, t, captureState, captureSection }) => {
   const project = buildProject({
     name: LONG_NAME,
     garmentType: "coat",
@@ -83,17 +75,15 @@ test("project extremes", async ({ app, t, captureState }) => {
   await captureState("projects-long-name");
   await app.pressText(LONG_NAME);
   await captureState("project-detail-30-rounds");
-  await scrollToTop(app.getText(t("vocabulary.beforeFirstRound")));
-  await captureState("project-detail-long-notes");
+  await captureSection("project-detail-long-notes", t("vocabulary.beforeFirstRound"));
 });
 
-test("new project editor", async ({ app, t, captureState }) => {
+test("new project editor", async ({ app, t, captureState, captureSection }) => {
   await app.launchApp(createJournal());
   await app.pressButton(t("projects.newProject"));
   await captureState("project-editor-new");
   await app.pressButton("Client A");
-  await scrollToTop(app.getText(t("projects.wearer.title")));
-  await captureState("project-editor-known-wearer");
+  await captureSection("project-editor-known-wearer", t("projects.wearer.title"));
 
   await app.pressButton(t("projects.fabrics.add"));
   await app.pressButton(t("projects.fabrics.details"));
@@ -105,27 +95,25 @@ test("new project editor", async ({ app, t, captureState }) => {
   await app.enterText(waistLabel, "78-80");
   await app.pressButton(t("common.save"));
   await captureState("project-editor-name-error");
-  await scrollToTop(app.getText(t("projects.fabrics.stretch")));
-  await captureState("project-editor-field-errors");
+  await captureSection("project-editor-field-errors", t("projects.fabrics.stretch"));
   await app.pressButton(t("common.close"));
   await captureState("project-editor-discard-prompt");
 });
 
-test("existing project editor", async ({ app, t, captureState }) => {
+test("existing project editor", async ({ app, t, captureState, captureSection }) => {
   await app.launchApp(createJournal());
   await app.pressText("Linen shift dress");
   await app.pressButton(t("common.moreActions"));
   await app.pressButton(t("projects.editProject"));
   await captureState("project-editor-editing");
   await app.pressText(t("vocabulary.measurementLabel.bustGirth"));
-  await scrollToTop(app.getText(t("projects.wearer.title")));
-  await captureState("project-editor-measurements");
+  await captureSection("project-editor-measurements", t("projects.wearer.title"));
   await app.setFlag("storageFull");
   await app.pressButton(t("common.save"));
   await captureState("project-editor-save-failed");
 });
 
-test("copy", async ({ app, t, captureState }) => {
+test("copy", async ({ app, t, captureState, captureSection }) => {
   async function openCopyPreview(projectName: string): Promise<void> {
     await app.launchApp(createJournal());
     await app.pressText(projectName);
@@ -137,8 +125,7 @@ test("copy", async ({ app, t, captureState }) => {
   await captureState("copy-no-wearable-round-or-changes");
   await openCopyPreview("Linen shift dress");
   await captureState("copy-filled");
-  await scrollToTop(app.getText(t("projectCopy.excluded")));
-  await captureState("copy-exclusions");
+  await captureSection("copy-exclusions", t("projectCopy.excluded"));
   await app.pressButton(t("projectCopy.confirm"));
   await captureState("project-editor-from-copy");
 });
