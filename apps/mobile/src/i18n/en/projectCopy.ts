@@ -1,5 +1,6 @@
 export const projectCopy = {
   title: "Copy to new project",
+  screenTitle: "Copy project",
   confirm: "Continue",
   basis: {
     wearable:

@@ -11,7 +11,7 @@ export const projects = {
   filter: { all: "All", inProgress: "In progress", wearable: "Wearable" },
   noResults: {
     title: "No projects found",
-    query: "Try another name, wearer, garment or pattern.",
+    query: "Try a name, wearer, garment or pattern.",
     inProgress: "Every project here already has a wearable round.",
     wearable: "When a round fits, mark it wearable and its project shows up here.",
     showAll: "Show all projects",
@@ -31,7 +31,7 @@ export const projects = {
     patternSource: "Pattern source",
     patternSourcePlaceholder: "Brand or self-drafted",
     sizeCut: "Size cut",
-    sizeCutPlaceholder: "e.g. 14, 16 at the hip",
+    sizeCutPlaceholder: "e.g. 14 bust, 16 hip",
     notesAndChanges: "Notes and pattern changes",
     notes: "Notes",
     basePatternChanges: "Pattern changes before round 1",

@@ -3,7 +3,7 @@ import type { Translation } from "../Translation";
 
 export const alterations: Translation<typeof english> = {
   newTitle: "添加修改",
-  editTitle: "编辑修改",
+  editTitle: "编辑这项修改",
   description: "修改内容",
   descriptionPlaceholder: "改了哪里？",
   descriptionRequired: "请写下改了什么。",
@@ -20,7 +20,7 @@ export const alterations: Translation<typeof english> = {
   deleteNumbered: "删除第 {{number}} 项修改",
   saved: "修改已保存",
   deletion: {
-    action: "删除修改",
+    action: "删除这项修改",
     title: "删除这项修改？",
     message: "这项修改会从用到它的每次试衣中移除。如果只是试过之后又改了回去，请标为已撤回。",
     done: "修改已删除",

@@ -3,10 +3,11 @@ import type { Translation } from "../Translation";
 
 export const projectCopy: Translation<typeof english> = {
   title: "复制为新项目",
+  screenTitle: "复制项目",
   confirm: "继续",
   basis: {
     wearable: "将复制截至第 {{round}} 次试衣（可穿版本）的纸样。",
-    latest: "还没有标记可穿版本，将复制截至最近一次试衣（第 {{round}} 次）的纸样。",
+    latest: "尚无可穿版本，将复制截至最近一次试衣（第 {{round}} 次）的纸样。",
     noFittings: "还没有试衣记录，将复制最初的纸样。",
   },
   chooseRound: "选择可穿版本",

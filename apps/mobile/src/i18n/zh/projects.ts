@@ -44,7 +44,7 @@ export const projects: Translation<typeof english> = {
     title: "穿着者",
     name: "做给谁",
     namePlaceholder: "自己，或顾客的名字",
-    measurementsOffer: "“{{name}}”的最新尺寸来自项目“{{project}}”，创建于{{date}}。",
+    measurementsOffer: "“{{name}}”的最新尺寸来自项目“{{project}}”，创建于 {{date}}。",
     useMeasurements_other: "使用这 {{count}} 项尺寸",
   },
   fabrics: {

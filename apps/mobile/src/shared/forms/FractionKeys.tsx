@@ -1,8 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
-import { createStyles, playHaptic, radii, sizes, spacing, Text, Touchable } from "@/design-system";
+import {
+  createStyles,
+  playHaptic,
+  radii,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+} from "@/design-system";
 
 import {
   createLengthInput,
@@ -13,16 +22,19 @@ import {
 
 const EIGHTHS = [1, 2, 3, 4, 5, 6, 7].map((numerator) => numerator / 8);
 const KEY_INSET = 3;
+/** In a narrower window, seven adjoining touch targets do not fit across a card. */
+const MIN_WINDOW_WIDTH_FOR_ONE_ROW = 375;
 
 interface FractionKeysProps {
   input: LengthInput;
   onChange: (input: LengthInput) => void;
 }
 
-/** A key for each eighth of an inch. The touch targets adjoin, so that all seven fit in a card. */
+/** A key for each eighth of an inch. */
 export function FractionKeys({ input, onChange }: FractionKeysProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fitsOneRow = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ONE_ROW;
   const selectedFraction = getInputFraction(input);
 
   function pressKey(fraction: number): void {
@@ -31,15 +43,7 @@ export function FractionKeys({ input, onChange }: FractionKeysProps): ReactEleme
   }
 
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t("alterations.fraction")}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.keys}
-      contentContainerStyle={styles.content}
-    >
+    <Row wrap role="radiogroup" aria-label={t("alterations.fraction")} style={styles.keys}>
       {EIGHTHS.map((fraction) => {
         const isSelected = fraction === selectedFraction;
         return (
@@ -48,7 +52,7 @@ export function FractionKeys({ input, onChange }: FractionKeysProps): ReactEleme
             role="radio"
             aria-checked={isSelected}
             onPress={() => pressKey(fraction)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, fitsOneRow ? styles.oneRowTarget : styles.twoRowTarget]}
           >
             <View style={[styles.key, isSelected && styles.selectedKey]}>
               <Text variant="input" color={isSelected ? "onPrimary" : "textSecondary"}>
@@ -58,21 +62,15 @@ export function FractionKeys({ input, onChange }: FractionKeysProps): ReactEleme
           </Touchable>
         );
       })}
-    </ScrollView>
+    </Row>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  // Keys that do not fit scroll under the card's padding to its edge.
-  keys: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg - KEY_INSET },
-  touchTarget: {
-    flexGrow: 1,
-    minWidth: sizes.touchTarget,
-    maxWidth: sizes.button,
-    minHeight: sizes.touchTarget,
-    padding: KEY_INSET,
-  },
+  keys: { marginHorizontal: -KEY_INSET },
+  touchTarget: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, padding: KEY_INSET },
+  oneRowTarget: { flexGrow: 1, maxWidth: sizes.button },
+  twoRowTarget: { width: "25%" },
   key: {
     flexGrow: 1,
     alignItems: "center",

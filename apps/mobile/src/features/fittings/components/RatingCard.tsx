@@ -21,11 +21,9 @@ export function RatingCard({ records, fitting }: FittingProps): ReactElement {
   return (
     <ListCard>
       <Row wrap justify={hasLabel ? "space-between" : "center"} style={hasLabel && styles.rating}>
-        {hasLabel && (
-          <Text variant="bodyStrong" style={styles.label}>
-            {t("common.rating")}
-          </Text>
-        )}
+        <Text variant="bodyStrong" style={hasLabel ? styles.label : styles.hiddenLabel}>
+          {t("common.rating")}
+        </Text>
         <StarRatingInput
           rating={fitting.rating}
           onChange={(rating) =>
@@ -53,4 +51,5 @@ const styles = StyleSheet.create({
   // Aligns the last star, not its touch target, with the switch.
   rating: { marginRight: -spacing.sm, paddingVertical: 2 },
   label: { paddingVertical: spacing.xs },
+  hiddenLabel: { display: "none" },
 });

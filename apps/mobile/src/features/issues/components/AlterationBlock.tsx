@@ -86,7 +86,7 @@ export function AlterationBlock({
             fittings={records.fittings}
           />
         ) : (
-          <>
+          <Column gap="md">
             <AlterationDescriptionField
               index={index}
               alterations={records.alterations}
@@ -99,7 +99,7 @@ export function AlterationBlock({
             >
               <PlacementFields index={index} />
             </Disclosure>
-          </>
+          </Column>
         )}
         {savedAlteration && (
           <>

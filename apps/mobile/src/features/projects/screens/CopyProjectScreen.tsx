@@ -33,7 +33,7 @@ export function CopyProjectScreen({
         />
       }
     >
-      <ScreenHeader title={t("projectCopy.title")} />
+      <ScreenHeader title={t("projectCopy.screenTitle")} />
       <CopiedRoundBanner
         source={source}
         onChooseRound={() => navigation.navigate("FinalNotes", { projectId })}
