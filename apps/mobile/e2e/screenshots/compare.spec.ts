@@ -28,6 +28,11 @@ async function scrollToHeading(app: AppDriver, name: string): Promise<void> {
   await app.getControl("heading", name).evaluate((element) => element.scrollIntoView());
 }
 
+async function scrollToAiComparison(app: AppDriver, t: TFunction): Promise<void> {
+  const card = app.getControl("button", new RegExp(`${t("reviews.title.compare")} ·`)).first();
+  await card.evaluate((element) => element.scrollIntoView());
+}
+
 function addComparison(fields: Partial<Review>): ProjectRecords {
   const pairIds = { fittingId: "fitting-3", compareFittingId: "fitting-2" };
   const review = buildReview({ id: "comparison", kind: "compare", ...pairIds, ...fields });
@@ -46,11 +51,6 @@ const RECORDS_BY_STATE = {
       patternChanges: "Straight from the pattern",
     })),
   }),
-  "ai-summary": addComparison({
-    summary:
-      "This is a sample comparison. The folds below the bust are gone in round 3, and the waist seam sits level.",
-  }),
-  "ai-failed": addComparison({ status: "failed", error: "timeout" }),
 };
 
 for (const [state, records] of Object.entries(RECORDS_BY_STATE)) {
@@ -76,6 +76,20 @@ test("side by side, slider and details", async ({ app, t, captureState }) => {
   await captureState("compare-details");
 });
 
+test("finished AI comparison", async ({ app, t, captureState }) => {
+  const summary =
+    "This is a sample comparison. The folds below the bust are gone in round 3, and the waist seam sits level.";
+  await openCompare(app, t, addComparison({ summary }));
+  await scrollToAiComparison(app, t);
+  await captureState("compare-ai-summary");
+});
+
+test("failed AI comparison", async ({ app, t, captureState }) => {
+  await openCompare(app, t, addComparison({ status: "failed", error: "timeout" }));
+  await scrollToAiComparison(app, t);
+  await captureState("compare-ai-failed");
+});
+
 test("pending AI comparison", async ({ app, t, captureState }) => {
   await app.setProviderMode("delay");
   await openCompare(app, t, dress);
@@ -83,6 +97,7 @@ test("pending AI comparison", async ({ app, t, captureState }) => {
   await app.pressButton(t("reviews.request.send"));
   await app.getText(t("reviews.progress.title.compare")).waitFor();
   await app.goBack();
+  await scrollToAiComparison(app, t);
   await captureState("compare-ai-pending");
 });
 
@@ -113,4 +128,7 @@ test("30 rounds, 20 photos and 20,000 characters", async ({ app, t, captureState
 
   await scrollToHeading(app, t("compare.issues.title"));
   await captureState("compare-long-text");
+
+  await scrollToHeading(app, t("compare.diff.title"));
+  await captureState("compare-long-notes");
 });

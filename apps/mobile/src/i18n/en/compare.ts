@@ -20,7 +20,7 @@ export const compare = {
   },
   alterations: {
     title: "What changed",
-    none: "No alterations were recorded between these rounds.",
+    none: "No alterations recorded between the rounds.",
     removed: "Not in round {{round}}",
   },
   issues: {
@@ -41,7 +41,7 @@ export const compare = {
     },
   },
   diff: {
-    title: "Pattern notes",
+    title: "Pattern changes",
     beforeRound: "Before round {{round}}",
     same: "No differences",
     removed: " (removed: {{text}})",

@@ -7,8 +7,8 @@ export const compare: Translation<typeof english> = {
   swap: "左右互换",
   nothingWritten: "没有记录",
   empty: {
-    title: "两次试衣才能对比",
-    message: "记录第二次试衣后，就能并排查看照片，看看每处改动解决了什么。",
+    title: "试衣两次后才能对比",
+    message: "记录第二次试衣后，就能并排查看照片，看看每处修改解决了什么。",
   },
   photos: {
     layout: "照片布局",
@@ -22,9 +22,9 @@ export const compare: Translation<typeof english> = {
     noneOfView: "第 {{round}} 次试衣没有对应的照片",
   },
   alterations: {
-    title: "改了什么",
-    none: "这两次试衣之间没有记录改动。",
-    removed: "第 {{round}} 次试衣不含此改动",
+    title: "做了哪些修改",
+    none: "这两次试衣之间没有修改记录。",
+    removed: "第 {{round}} 次试衣不含这项修改",
   },
   issues: {
     title: "问题",
@@ -40,11 +40,11 @@ export const compare: Translation<typeof english> = {
       unresolved: "仍未解决",
       new: "新问题",
       wontfix: "不修改",
-      unchecked: "未复查",
+      unchecked: "未核对",
     },
   },
   diff: {
-    title: "纸样改动记录",
+    title: "纸样改动",
     beforeRound: "第 {{round}} 次试衣前",
     same: "没有差异",
     removed: "（删去：{{text}}）",

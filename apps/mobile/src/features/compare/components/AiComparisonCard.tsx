@@ -33,17 +33,15 @@ export function AiComparisonCard({ records, pair }: PairProps): ReactElement | n
     >
       <Column gap="sm">
         <Row gap="sm">
-          {status === "pending" ? (
-            <ActivityIndicator color={colors.primary} aria-hidden />
-          ) : (
-            <Icon name="sparkles-outline" size={18} color="primary" />
-          )}
+          {status === "pending" && <ActivityIndicator color={colors.primary} aria-hidden />}
+          {status === "done" && <Icon name="sparkles-outline" size={18} color="primary" />}
+          {status === "failed" && <Icon name="alert-circle" size={18} color="error" />}
           <Text variant="overline" color="textTertiary">
             {joinDetails([t("reviews.title.compare"), date])}
           </Text>
         </Row>
         {status === "pending" && <Text color="textSecondary">{t("compare.ai.pending")}</Text>}
-        {error && <Text color="error">{t(`reviews.error.${error}`)}</Text>}
+        {error && <Text>{t(`reviews.error.${error}`)}</Text>}
         {status === "done" && (
           <>
             <Text>{summary}</Text>

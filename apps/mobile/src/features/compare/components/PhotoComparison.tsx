@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Chip, ChipGroup, Column, SegmentedControl } from "@/design-system";
+import { Chip, ChipGroup, Column, SegmentedControl } from "@/design-system";
 import type { ProjectRecords } from "@/domain/journal";
 import { pairPhotos, type PhotoPair } from "@/domain/photoPairs";
 import { filterByFitting } from "@/domain/recordList";
 
 import { PhotoPane } from "./PhotoPane";
+import { PhotoPlaceholder } from "./PhotoPlaceholder";
 import { PhotoSlider } from "./PhotoSlider";
 import { SideBySide, type Sides } from "./SideBySide";
 
@@ -37,7 +38,7 @@ export function PhotoComparison({ records, sides }: PhotoComparisonProps): React
   }
 
   const pair = pairs.find((candidate) => formatLabel(candidate) === selectedLabel) ?? pairs[0];
-  if (!pair) return <Banner icon="images-outline" message={t("compare.photos.none")} />;
+  if (!pair) return <PhotoPlaceholder message={t("compare.photos.none")} />;
 
   const aspectRatio = getFrameAspectRatio(pair);
   return (

@@ -2,13 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Column, createStyles, Icon, radii, spacing, Text, Touchable } from "@/design-system";
+import { Touchable } from "@/design-system";
 import type { Fitting } from "@/domain/schemas/fitting";
 import type { Photo } from "@/domain/schemas/photo";
 import type { AppNavigation } from "@/navigation/types";
 import { ViewAngleLabel } from "@/shared/photos/ViewAngleLabel";
 
 import { ContainedPhoto } from "./ContainedPhoto";
+import { PhotoPlaceholder } from "./PhotoPlaceholder";
 
 interface PhotoPaneProps {
   fitting: Fitting;
@@ -27,20 +28,11 @@ export function PhotoPane({
 }: PhotoPaneProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const styles = useStyles();
   const { id: fittingId, projectId, round } = fitting;
 
   if (!photo) {
-    return (
-      <Column gap="sm" align="center" justify="center" style={styles.placeholder}>
-        <Icon name="camera-outline" size={28} color="textTertiary" />
-        <Text variant="note" color="textTertiary" align="center">
-          {t(hasOtherPhotos ? "compare.photos.noneOfView" : "compare.photos.noneInRound", {
-            round,
-          })}
-        </Text>
-      </Column>
-    );
+    const messageKey = hasOtherPhotos ? "noneOfView" : "noneInRound";
+    return <PhotoPlaceholder message={t(`compare.photos.${messageKey}`, { round })} />;
   }
   return (
     <Touchable
@@ -55,15 +47,3 @@ export function PhotoPane({
     </Touchable>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  placeholder: {
-    flexGrow: 1,
-    padding: spacing.md,
-    borderRadius: radii.image,
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.fill,
-  },
-}));
