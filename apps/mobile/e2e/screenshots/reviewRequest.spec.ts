@@ -35,7 +35,10 @@ test("filled, offline and sending", async ({ app, page, t, captureState }) => {
   await app.pressButton(t("reviews.request.expandValues"));
   await app.pressButton(t("reviews.request.send"));
   await app.getText(t("reviews.request.offline")).waitFor();
-  await page.getByRole("checkbox").last().scrollIntoViewIfNeeded();
+  await page
+    .getByRole("checkbox")
+    .last()
+    .evaluate((row) => row.scrollIntoView({ block: "nearest" }));
   await captureState("review-request-offline");
 
   await app.setFlag("offline", false);
@@ -43,10 +46,6 @@ test("filled, offline and sending", async ({ app, page, t, captureState }) => {
   await app.pressButton(t("reviews.request.send"));
   await app.getText(t("reviews.progress.title.review")).waitFor();
   await captureState("review-request-sending");
-
-  await app.goBack();
-  await app.getText(t("reviews.status.pending")).scrollIntoViewIfNeeded();
-  await captureState("review-list-pending");
 });
 
 test("quota loading, on an empty fitting", async ({ app, page, t, captureState }) => {
@@ -111,8 +110,22 @@ test("comparison and its result", async ({ app, t, captureState }) => {
   await app.pressButton(t("reviews.request.send"));
   await app.getText(t("reviews.section.summary.title")).waitFor();
   await captureState("review-result-compare");
+});
 
+test("a pending review and a finished comparison in the fitting's list", async ({
+  app,
+  page,
+  t,
+  captureState,
+}) => {
+  const reviews = [
+    buildReview({ kind: "compare", fittingId: "fitting-2", compareFittingId: "fitting-1" }),
+  ];
+  await page.route("**/review", () => {});
+  await openSheet(app, t, buildRecords({ fittings: buildFittingChain(2), reviews }));
+  await app.pressButton(t("reviews.request.send"));
+  await app.getText(t("reviews.progress.title.review")).waitFor();
   await app.goBack();
   await app.getText(t("reviews.status.done")).scrollIntoViewIfNeeded();
-  await captureState("review-list-compare");
+  await captureState("review-list");
 });

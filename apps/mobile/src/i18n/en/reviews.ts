@@ -7,6 +7,7 @@ export const reviews = {
     review: "Your fit review failed. You can retry it from the fitting.",
     compare: "Your comparison failed. You can retry it from Compare.",
   },
+  notSaved: "The review was not saved. Check the phone’s free space and try again.",
   comparedRounds: "Rounds {{earlier}} and {{later}}",
   quota: {
     loading: "Checking…",
@@ -21,7 +22,7 @@ export const reviews = {
     title: { review: "Request a fit review", compare: "Compare with AI" },
     remainingCount: "{{count}} left today",
     photoCount: "Photos · {{count}} of {{maximum}}",
-    photoLimit: "You can send {{maximum}} photos of a round. Untick one to add another.",
+    photoLimit: "You can send {{maximum}} photos per round. Untick one to add another.",
     hideFace: "Hide face",
     faceHidden: "Face hidden",
     details: "Details",
@@ -53,7 +54,7 @@ export const reviews = {
   },
   progress: {
     title: { review: "Reviewing the fit", compare: "Comparing the rounds" },
-    message: "This can take up to a minute. You can go back; the result will be on the fitting.",
+    message: "This can take up to a minute. You can go back and find the result in the fitting.",
   },
   section: {
     summary: { chip: "Summary", title: "How the rounds compare" },
@@ -101,15 +102,13 @@ export const reviews = {
   errorAdvice: {
     timeout: "No answer came within a minute. Fewer photos or a faster connection can help.",
     unreachable: "Check your connection and try again.",
-    serverError: "This did not use one of today’s reviews. Try again in a moment.",
-    serverBusy: "This did not use one of today’s reviews. Try again later.",
+    serverError: "This attempt did not count toward today’s limit. Try again in a moment.",
+    serverBusy: "This attempt did not count toward today’s limit. Try again later.",
     quotaExhausted: "Reviews and comparisons share one daily limit. Your selection is kept here.",
     requestRejected: "Try again with fewer photos or details.",
-    unreadableReply: "The answer was incomplete or garbled. Try again.",
-    interrupted:
-      "Basteline closed before the answer arrived. Keep the app open while you try again.",
-    photoUnavailable:
-      "Nothing was sent. Check the phone’s free space, or untick any photo that looks damaged.",
-    saveFailed: "The review could not be stored. Check the phone’s free space and try again.",
+    unreadableReply: "The answer was incomplete. Try again.",
+    interrupted: "The app closed before the answer came. Keep it open while you try again.",
+    photoUnavailable: "Nothing was sent. Free some space, or untick any photo that looks damaged.",
+    saveFailed: "Free some space on the phone, then request the review again.",
   },
 } as const;

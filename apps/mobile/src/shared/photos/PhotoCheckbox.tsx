@@ -12,7 +12,8 @@ interface PhotoCheckboxProps {
   photo: Photo;
   label: string;
   isChecked: boolean;
-  isDisabled?: boolean;
+  /** A photo whose file is missing cannot be selected. */
+  isMissing?: boolean;
   onPress: () => void;
   /** Overlays such as marker pins. */
   children?: ReactNode;
@@ -23,38 +24,43 @@ export function PhotoCheckbox({
   photo,
   label,
   isChecked,
-  isDisabled,
+  isMissing,
   onPress,
   children,
 }: PhotoCheckboxProps): ReactElement {
   const styles = useStyles();
   const aspectRatio = photo.width / photo.height;
+  const width = Math.min(PHOTO_HEIGHT * aspectRatio, MAX_PHOTO_WIDTH);
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      disabled={isDisabled}
+      disabled={isMissing}
       onPress={onPress}
     >
       <PhotoImage
         fileName={photo.thumbnailUri}
-        style={{ width: Math.min(PHOTO_HEIGHT * aspectRatio, MAX_PHOTO_WIDTH), aspectRatio }}
+        isCompact={isMissing}
+        style={[{ width, aspectRatio }, isMissing && styles.missingFrame]}
       >
         {children}
-        <Column
-          align="center"
-          justify="center"
-          style={[styles.indicator, isChecked && styles.checkedIndicator]}
-        >
-          {isChecked && <Icon name="checkmark" size={16} color="onPrimary" />}
-        </Column>
+        {!isMissing && (
+          <Column
+            align="center"
+            justify="center"
+            style={[styles.indicator, isChecked && styles.checkedIndicator]}
+          >
+            {isChecked && <Icon name="checkmark" size={16} color="onPrimary" />}
+          </Column>
+        )}
       </PhotoImage>
     </Touchable>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  missingFrame: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.textSecondary },
   indicator: {
     position: "absolute",
     top: 5,

@@ -32,12 +32,12 @@ export function PhotoOption({
   const actionLabel = t(`reviews.request.${photo.faceHidden ? "faceHidden" : "hideFace"}`);
   const actionColor = photo.faceHidden ? "textTertiary" : "primary";
   return (
-    <Column align="center">
+    <Column align="flex-start">
       <PhotoCheckbox
         photo={photo}
         label={label}
         isChecked={isChecked}
-        isDisabled={isMissing}
+        isMissing={isMissing}
         onPress={onToggle}
       >
         {!isMissing && <ThumbnailPins markers={markers} />}
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
+    paddingHorizontal: 2,
     paddingBottom: spacing.md,
   },
 });

@@ -33,10 +33,12 @@ export function SendBar({
 
   const disabledReason = getDisabledReason();
   useAnnouncement(disabledReason);
+  const notice = providerName
+    ? t("reviews.request.notice", { providerName })
+    : t("reviews.request.noticeWithoutProvider");
   return (
     <BottomBar>
       <Column fill gap="sm">
-        {disabledReason && <Banner tone="warning" message={disabledReason} />}
         {!disabledReason && submissionStatus === "offline" && (
           <Banner
             tone="error"
@@ -44,14 +46,11 @@ export function SendBar({
             message={t("reviews.request.offline")}
           />
         )}
-        <Banner
-          icon="cloud-upload-outline"
-          message={
-            providerName
-              ? t("reviews.request.notice", { providerName })
-              : t("reviews.request.noticeWithoutProvider")
-          }
-        />
+        {disabledReason ? (
+          <Banner tone="warning" message={disabledReason} />
+        ) : (
+          <Banner icon="cloud-upload-outline" message={notice} />
+        )}
         <Button
           label={t("reviews.request.send")}
           isDisabled={disabledReason !== undefined}

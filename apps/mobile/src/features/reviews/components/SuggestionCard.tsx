@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Badge, Button, Card, Row, Text } from "@/design-system";
+import { Badge, Button, Card, Row, spacing, Text } from "@/design-system";
 import {
   acceptSuggestion,
   setSuggestionDecision,
@@ -68,6 +68,7 @@ export function SuggestionCard({
               {...getButtonProps(t("common.undo"))}
               variant="text"
               onPress={() => changeDecision("open")}
+              style={styles.undo}
             />
           }
         />
@@ -115,4 +116,6 @@ export function SuggestionCard({
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1, minWidth: "30%" },
+  // Aligns the label with the badges of the other cards and keeps the 44-point touch target.
+  undo: { marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
 });

@@ -75,7 +75,7 @@ export function useReviewSubmission({
       if (review.status === "done") showToast({ message: t(`reviews.ready.${review.kind}`) });
       else showToast({ message: t(`reviews.failed.${review.kind}`), isError: true });
     } catch {
-      showToast({ message: t("reviews.errorAdvice.saveFailed"), isError: true });
+      showToast({ message: t("reviews.notSaved"), isError: true });
     }
   }
 
