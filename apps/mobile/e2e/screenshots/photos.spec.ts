@@ -44,6 +44,7 @@ test("photo source", async ({ app, page, t, captureState }) => {
   for (const source of ["camera", "library"] as const) {
     await app.setFlag(`${source}Denied`);
     await app.pressButton(t(`photos.source.${source}`));
+    await page.getByRole("dialog").waitFor({ state: "detached" });
     await captureState(`photo-source-${source}-denied`);
     await app.setFlag(`${source}Denied`, false);
     await app.pressButton(t("photos.addPhoto"));
@@ -61,6 +62,8 @@ test("photo source", async ({ app, page, t, captureState }) => {
   await app.pressControl("radio", t("vocabulary.viewAngle.detail"));
   await app.pressButton(t("common.save"));
   await app.getText(t("photos.editor.saved")).waitFor();
+  await app.getText(t("photos.editor.saved")).waitFor({ state: "hidden" });
+  await app.getText(t("photos.title")).evaluate((label) => label.scrollIntoView({ block: "end" }));
   await captureState("photo-source-unreadable");
 
   await page.evaluate(() => {
@@ -98,6 +101,11 @@ test("photo editor", async ({ app, page, t, captureState }) => {
 
   await app.pressControl("radio", t("photos.mask.blur"));
   await app.pressControl("radio", t("photos.editor.tool.marker"));
+  const originalSwitch = app.getControl("switch", matchPrefix(t("photos.editor.keepOriginal")));
+  await originalSwitch.click();
+  await captureState("photo-editor-marker-hint-original-kept");
+
+  await originalSwitch.click();
   await app.pressButton(matchPrefix(t("photos.marker.name", { number: 1 })));
   await app.enterText(t("photos.marker.label", { number: 1 }), "Drag lines below the bust");
   await captureState("photo-editor-marker");

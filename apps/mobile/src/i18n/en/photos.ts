@@ -4,6 +4,7 @@ export const photos = {
   addPhoto: "Add photo",
   removePhoto: "Remove photo {{number}}",
   missingFile: "Photo missing",
+  missingMessage: "Its file is no longer on this phone. Delete the photo and add it again.",
   source: { camera: "Take a photo", library: "Choose from library" },
   denied: {
     camera: "Basteline is not allowed to use the camera. You can allow it in Settings.",
@@ -32,13 +33,11 @@ export const photos = {
     title: "Edit photo",
     tool: { crop: "Crop", mask: "Hide face", marker: "Markers", viewAngle: "Tag" },
     keepOriginal: "Keep the original photo",
-    originalKept: "For editing only, never reviews or cards.",
-    originalDiscarded: "Without it, boxes and crops are permanent.",
+    originalKept: "It is never used in reviews or cards.",
+    originalDiscarded: "If off, boxes and crops are permanent.",
     permanentMasks: "The boxes saved earlier are permanent, because the original was not kept.",
     saving: "Saving photo…",
     saved: "Photo saved",
-    missingMessage:
-      "Its file is no longer on this phone, so it cannot be edited. Remove it from the round and add it again.",
   },
   crop: {
     frame: "Crop frame",

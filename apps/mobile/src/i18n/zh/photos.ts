@@ -7,6 +7,7 @@ export const photos: Translation<typeof english> = {
   addPhoto: "添加照片",
   removePhoto: "移除照片 {{number}}",
   missingFile: "照片缺失",
+  missingMessage: "找不到照片文件，请删除后重新添加。",
   source: { camera: "拍照", library: "从相册选择" },
   denied: {
     camera: "Basteline 没有相机权限，可以在系统设置中开启。",
@@ -30,12 +31,11 @@ export const photos: Translation<typeof english> = {
     title: "编辑照片",
     tool: { crop: "裁剪", mask: "遮挡面部", marker: "标记", viewAngle: "视角" },
     keepOriginal: "保留原图",
-    originalKept: "仅用于再次编辑，不会发给 AI 或放进卡片。",
-    originalDiscarded: "不保留原图，遮挡和裁剪保存后无法还原。",
+    originalKept: "仅供再次编辑，不会用于点评或卡片。",
+    originalDiscarded: "关闭时，遮挡和裁剪保存后无法还原。",
     permanentMasks: "由于没有保留原图，之前保存的遮挡无法更改。",
     saving: "正在保存照片…",
     saved: "照片已保存",
-    missingMessage: "这部手机上已找不到照片文件，无法编辑。请从本次试衣中移除后重新添加。",
   },
   crop: {
     frame: "裁剪框",
@@ -48,7 +48,7 @@ export const photos: Translation<typeof english> = {
   },
   mask: {
     name: "遮挡框 {{number}}",
-    hint: "在每张脸上拖出一个方框。",
+    hint: "拖出方框，遮住面部。",
     add: "添加遮挡",
     delete: "删除遮挡框",
     style: "遮挡样式",
@@ -61,7 +61,7 @@ export const photos: Translation<typeof english> = {
     add: "添加标记",
     delete: "删除标记",
     label: "标记 {{number}} 的说明",
-    placeholder: "这里有什么现象？",
+    placeholder: "这里看到了什么？",
   },
   shape: {
     position: "距左侧 {{x}}%，距顶部 {{y}}%",

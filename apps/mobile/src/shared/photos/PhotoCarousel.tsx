@@ -1,11 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
+import { clamp } from "react-native-reanimated";
 
-import { sizes, spacing, Touchable } from "@/design-system";
+import {
+  createStyles,
+  NUMBER_PIN_DIAMETER,
+  radii,
+  sizes,
+  spacing,
+  Touchable,
+} from "@/design-system";
 import type { ProjectRecords } from "@/domain/journal";
+import type { Size } from "@/domain/photoGeometry";
 import { filterByFitting } from "@/domain/recordList";
+import type { Marker } from "@/domain/schemas/photo";
 import type { AppNavigation } from "@/navigation/types";
 
 import { MarkerPins } from "./MarkerPins";
@@ -24,6 +34,7 @@ export function PhotoCarousel({ records, fittingId }: PhotoCarouselProps): React
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const getPhotoLabel = usePhotoLabel();
+  const styles = useStyles();
   const maxPhotoWidth = useWindowDimensions().width - 2 * spacing.screen;
   const projectId = records.project.id;
   const photos = filterByFitting(records.photos, fittingId);
@@ -37,6 +48,8 @@ export function PhotoCarousel({ records, fittingId }: PhotoCarouselProps): React
     >
       {photos.map((photo, index) => {
         const aspectRatio = photo.width / photo.height;
+        const width = Math.min(PHOTO_HEIGHT * aspectRatio, maxPhotoWidth);
+        const size = { width, height: width / aspectRatio };
         return (
           <Touchable
             key={photo.id}
@@ -44,15 +57,12 @@ export function PhotoCarousel({ records, fittingId }: PhotoCarouselProps): React
             onPress={() =>
               navigation.navigate("PhotoViewer", { projectId, fittingId, photoId: photo.id })
             }
-            style={styles.touchTarget}
+            style={styles.frame}
           >
-            <PhotoImage
-              fileName={photo.thumbnailUri}
-              style={{ width: Math.min(PHOTO_HEIGHT * aspectRatio, maxPhotoWidth), aspectRatio }}
-            >
-              <MarkerPins markers={photo.markers} />
-              <ViewAngleLabel viewAngle={photo.viewAngle} />
+            <PhotoImage fileName={photo.thumbnailUri} style={[styles.photo, size]}>
+              <MarkerPins markers={photo.markers.map((marker) => clampMarker(marker, size))} />
             </PhotoImage>
+            <ViewAngleLabel viewAngle={photo.viewAngle} />
           </Touchable>
         );
       })}
@@ -60,12 +70,29 @@ export function PhotoCarousel({ records, fittingId }: PhotoCarouselProps): React
   );
 }
 
-const styles = StyleSheet.create({
+/** Moves a marker near an edge inward, so that a photo of `size` does not clip its pin. */
+function clampMarker(marker: Marker, size: Size): Marker {
+  const insetX = NUMBER_PIN_DIAMETER / 2 / size.width;
+  const insetY = NUMBER_PIN_DIAMETER / 2 / size.height;
+  return {
+    ...marker,
+    x: clamp(marker.x, insetX, 1 - insetX),
+    y: clamp(marker.y, insetY, 1 - insetY),
+  };
+}
+
+const useStyles = createStyles((colors) => ({
   list: { flexGrow: 0, marginHorizontal: -spacing.screen },
   content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
-  touchTarget: {
+  // Every frame is as tall as the tallest photo, so a wide photo is letterboxed.
+  frame: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    alignItems: "center",
     justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radii.image,
+    backgroundColor: colors.track,
   },
-});
+  photo: { borderRadius: 0 },
+}));

@@ -14,6 +14,8 @@ interface PhotoImageProps {
   isZoomable?: boolean;
   /** For a frame too small for text: a missing file shows only an icon. */
   isCompact?: boolean;
+  /** Runs when the file cannot be loaded. */
+  onError?: () => void;
   /** Overlays such as a view label. */
   children?: ReactNode;
 }
@@ -24,12 +26,19 @@ export function PhotoImage({
   style,
   isZoomable = false,
   isCompact = false,
+  onError,
   children,
 }: PhotoImageProps): ReactElement {
   const { t } = useTranslation();
   const { photoFiles } = useServices();
   const styles = useStyles();
   const [failedFileName, setFailedFileName] = useState<string | null>(null);
+
+  function handleError(): void {
+    setFailedFileName(fileName);
+    onError?.();
+  }
+
   return (
     <Column align="center" justify="center" style={[styles.frame, style]}>
       {failedFileName === fileName ? (
@@ -50,7 +59,7 @@ export function PhotoImage({
           // The default disk cache would keep a copy after the photo is masked or deleted.
           cachePolicy="memory"
           accessibilityLabel=""
-          onError={() => setFailedFileName(fileName)}
+          onError={handleError}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -34,7 +34,11 @@ export function MarkerList({ records, photo }: MarkerListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const styles = useStyles();
-  const maxWidth = useWindowDimensions().width * MAX_CARD_WIDTH_FRACTION;
+  const windowWidth = useWindowDimensions().width;
+  const maxWidth =
+    photo.markers.length > 1
+      ? windowWidth * MAX_CARD_WIDTH_FRACTION
+      : windowWidth - 2 * spacing.screen;
   const projectId = records.project.id;
 
   if (photo.markers.length === 0) {

@@ -8,6 +8,7 @@ import { createMarkerShape } from "@/domain/photoEdit";
 import type { Photo } from "@/domain/schemas/photo";
 import { PhotoImage } from "@/shared/photos/PhotoImage";
 
+import { MissingPhotoState } from "./MissingPhotoState";
 import { ZoomedPin } from "./ZoomedPin";
 import { useViewerGestures, type PagingProps } from "../hooks/useViewerGestures";
 import { useZoom } from "../hooks/useZoom";
@@ -27,7 +28,8 @@ export function PhotoPage({
   const { t } = useTranslation();
   const pageWidth = useWindowDimensions().width;
   const [selectedMarkerId, setSelectedMarkerId] = useState<string | null>(null);
-  const markers = showsMarkers ? photo.markers.map(createMarkerShape) : [];
+  const [isMissing, setIsMissing] = useState(false);
+  const markers = showsMarkers && !isMissing ? photo.markers.map(createMarkerShape) : [];
   const zoomControls = useZoom({ aspectRatio: photo.width / photo.height, resetKey: isCurrent });
   const gesture = useViewerGestures(zoomControls, {
     ...paging,
@@ -53,9 +55,18 @@ export function PhotoPage({
         onLayout={handleLayout}
         style={[styles.page, pageStyle]}
       >
-        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-          <PhotoImage isZoomable fileName={photo.fileUri} style={styles.image} />
-        </Animated.View>
+        {isMissing ? (
+          <MissingPhotoState />
+        ) : (
+          <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+            <PhotoImage
+              isZoomable
+              fileName={photo.fileUri}
+              onError={() => setIsMissing(true)}
+              style={styles.image}
+            />
+          </Animated.View>
+        )}
         {markers.map((marker) => (
           <ZoomedPin
             key={marker.id}

@@ -1,5 +1,4 @@
 import { Children, type PropsWithChildren, type ReactElement } from "react";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
@@ -14,18 +13,27 @@ import {
   type IconName,
 } from "@/design-system";
 
-/** Below 100, so that one long label does not make the row wrap. */
-const EVENLY_SHARED_WIDTH_PERCENT = 92;
+/** Gives short and long labels the same width, and fits five buttons in 320 points. */
+const MIN_BUTTON_WIDTH = 60;
 
-/** Spaces its buttons evenly, and wraps them when large text does not fit. */
+/** Spaces its buttons evenly. When large text does not fit, the second half wraps as one row. */
 export function Toolbar({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  const minWidth = `${EVENLY_SHARED_WIDTH_PERCENT / Children.count(children)}%` as const;
+  const buttons = Children.toArray(children);
+  const middleIndex = Math.ceil(buttons.length / 2);
+  const groups = [buttons.slice(0, middleIndex), buttons.slice(middleIndex)];
   return (
     <Row wrap style={[styles.toolbar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
-      {Children.map(children, (button) => (
-        <View style={{ flexGrow: 1, minWidth }}>{button}</View>
+      {groups.map((group, index) => (
+        <Row
+          key={index}
+          wrap
+          justify="space-around"
+          style={{ flexGrow: group.length, maxWidth: "100%" }}
+        >
+          {group}
+        </Row>
       ))}
     </Row>
   );
@@ -34,6 +42,7 @@ export function Toolbar({ children }: PropsWithChildren): ReactElement {
 interface ToolbarButtonProps {
   icon: IconName;
   label: string;
+  accessibleName?: string;
   onPress: () => void;
   role?: "button" | "radio" | "switch";
   isChecked?: boolean;
@@ -43,6 +52,7 @@ interface ToolbarButtonProps {
 export function ToolbarButton({
   icon,
   label,
+  accessibleName = label,
   onPress,
   role = "button",
   isChecked,
@@ -57,7 +67,7 @@ export function ToolbarButton({
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibleName}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={handlePress}
@@ -81,8 +91,9 @@ const useStyles = createStyles((colors) => ({
   button: {
     alignItems: "center",
     gap: 2,
+    minWidth: MIN_BUTTON_WIDTH,
     minHeight: sizes.touchTarget,
     paddingVertical: 6,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
   },
 }));

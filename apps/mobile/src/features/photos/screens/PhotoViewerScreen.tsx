@@ -51,7 +51,8 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<"PhotoViewe
         <ToolbarButton
           role="switch"
           icon={showsMarkers ? "location" : "location-outline"}
-          label={t("photos.viewer.showMarkers")}
+          label={t("photos.editor.tool.marker")}
+          accessibleName={t("photos.viewer.showMarkers")}
           isChecked={showsMarkers}
           onPress={() => setShowsMarkers(!showsMarkers)}
         />
