@@ -14,17 +14,18 @@ export async function replaceStoredJournal(
 ): Promise<void> {
   await storage.multiRemove((await storage.getAllKeys()).filter((key) => key !== PREFERENCES_KEY));
   await fileSystem.deleteDirectory(photoFiles.directoryUri);
+  const bytesByFileName = new Map<string, Uint8Array>();
   for (const { fittings, photos } of projects) {
     for (const fitting of fittings) {
       for (const photo of filterByFitting(photos, fitting.id)) {
         const jpegBytes = await createSamplePhoto(fitting.round, photo);
-        await Promise.all(
-          listPhotoFileNames([photo]).map((fileName) =>
-            fileSystem.writeFile(photoFiles.directoryUri + fileName, jpegBytes)
-          )
-        );
+        for (const fileName of listPhotoFileNames([photo]))
+          bytesByFileName.set(fileName, jpegBytes);
       }
     }
+  }
+  for (const [fileName, bytes] of bytesByFileName) {
+    await fileSystem.writeFile(photoFiles.directoryUri + fileName, bytes);
   }
   await saveJournal(
     storage,
