@@ -6,8 +6,10 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 
 import { App } from "@/App";
 import { createNativeServices } from "@/services/native/createNativeServices";
+import { createAppStores } from "@/stores/AppStores";
 
 void preventAutoHideAsync();
 const services = createNativeServices();
+const stores = createAppStores(services);
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <App services={services} stores={stores} />);

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { App } from "@/App";
 import type { ProjectRecords } from "@/domain/journal";
 import type { DeviceServices } from "@/services/DeviceServices";
+import { createAppStores } from "@/stores/AppStores";
 
 import { createPreviewServices } from "./createPreviewServices";
 import { createPhotoBenchmark, type PhotoBenchmark } from "./photoBenchmark";
@@ -38,5 +39,11 @@ export function PreviewApp(): ReactElement | null {
     });
   }, []);
 
-  return services && <App services={services} />;
+  return services && <AppProcess services={services} />;
+}
+
+/** Each mount has new stores, like a new process on a phone. */
+function AppProcess({ services }: { services: DeviceServices }): ReactElement {
+  const [stores] = useState(() => createAppStores(services));
+  return <App services={services} stores={stores} />;
 }

@@ -13,10 +13,18 @@ import { getSystemLanguage } from "@/i18n/createI18n";
 import { LanguageProvider } from "@/i18n/LanguageProvider";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { ServicesContext, type DeviceServices } from "@/services/DeviceServices";
-import { createAppStores, StoresContext } from "@/stores/AppStores";
+import { StoresContext, type AppStores } from "@/stores/AppStores";
 
-export function App({ services }: { services: DeviceServices }): ReactElement {
-  const [stores] = useState(() => createAppStores(services));
+interface AppProps {
+  services: DeviceServices;
+  /**
+   * Created once per process. Android remounts App when it recreates the Activity, and a second
+   * journal store would overwrite the manifest of one that a running review still saves through.
+   */
+  stores: AppStores;
+}
+
+export function App({ services, stores }: AppProps): ReactElement {
   const [queryClient] = useState(
     () => new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })
   );

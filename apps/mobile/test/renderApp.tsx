@@ -4,6 +4,7 @@ import { ScreenStackItem } from "react-native-screens";
 
 import { App } from "@/App";
 import type { ProjectRecords } from "@/domain/journal";
+import { createAppStores } from "@/stores/AppStores";
 
 import { createFakeServices, type FakeServices } from "./createFakeServices";
 import { storeProjects } from "./storedJournal";
@@ -23,10 +24,21 @@ export async function renderApp({
   services = createFakeServices(),
 }: RenderAppOptions = {}): Promise<FakeServices> {
   if (projects) await storeProjects(services, projects);
-  render(<App services={services} />);
+  await mountApp({ services, stores: createAppStores(services) });
+  return services;
+}
+
+async function mountApp(props: Parameters<typeof App>[0]): Promise<void> {
+  render(<App {...props} />);
   await screen.findAllByRole("button");
   await flushTasks();
-  return services;
+}
+
+/** Mounts the app again in the same process, as Android does when it recreates the Activity. */
+export async function remountApp(): Promise<void> {
+  const { services, stores } = screen.UNSAFE_getByType(App).props;
+  screen.unmount();
+  await mountApp({ services, stores });
 }
 
 /** Kills the app and launches it again on the same storage and files. */

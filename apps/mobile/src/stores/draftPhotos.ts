@@ -64,6 +64,19 @@ export function pickDraftPhotos(
 }
 
 /**
+ * Imports the result of a picker that outlived the Activity or the process. Android never settles
+ * that picker's own promise, so waitForImport must stop waiting for it.
+ */
+export async function importPendingPhotos(
+  stores: AppStores,
+  services: DeviceServices
+): Promise<void> {
+  latestImports.delete(stores.fittingDraftStore);
+  const uris = await services.imagePicker.getPendingImageUris();
+  if (uris.length > 0) await importDraftPhotos(stores, services, uris);
+}
+
+/**
  * Imports picked images into the fitting draft, one at a time to bound memory, and clears the
  * picker's copies. It stops when the draft is discarded.
  */

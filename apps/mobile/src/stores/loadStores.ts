@@ -6,14 +6,17 @@ import type { DeviceServices } from "@/services/DeviceServices";
 
 import type { AppStores } from "./AppStores";
 import { finishDeletion } from "./deleteAllData";
-import { importDraftPhotos } from "./draftPhotos";
+import { importPendingPhotos } from "./draftPhotos";
 import { attemptCleanup } from "./persistence/cleanup";
 import { finishQuarantine, isQuarantinePending } from "./quarantine";
 
 /** Loads every store at launch and finishes what a killed process left undone. Never rejects. */
 export async function loadStores(stores: AppStores, services: DeviceServices): Promise<void> {
   const { fittingDraftStore, journalStore, preferencesStore } = stores;
-  const { load, updateJournal } = journalStore.getState();
+  const { status, load, updateJournal } = journalStore.getState();
+  // After a remount in the same process, pending reviews are still running and still use the cache.
+  if (status === "ready") return attemptCleanup(() => importPendingPhotos(stores, services));
+
   // Unreadable preferences or an unreadable draft must not lock the user out of the journal.
   const [draftResult] = await Promise.allSettled([
     fittingDraftStore.getState().load(),
@@ -33,9 +36,7 @@ export async function loadStores(stores: AppStores, services: DeviceServices): P
       await discardObsoleteDraft(stores, services);
       await removeUnreferencedPhotoFiles(stores, services);
     });
-    await attemptCleanup(async () => {
-      await importDraftPhotos(stores, services, await services.imagePicker.getPendingImageUris());
-    });
+    await attemptCleanup(() => importPendingPhotos(stores, services));
   }
   await attemptCleanup(() => clearCaches(services.fileSystem));
 }
