@@ -2,7 +2,7 @@ import type { components } from "@/services/api/schema.gen";
 
 import type { Language } from "./fields";
 import type { ProjectRecords } from "./journal";
-import { filterByFitting } from "./recordList";
+import { filterByFitting, findById } from "./recordList";
 import {
   buildFieldGroups,
   listPhotoDetails,
@@ -80,6 +80,24 @@ export function createDefaultSelection(target: ReviewTarget): ReviewSelection {
     fieldNames: REVIEW_FIELD_NAMES.filter((name) => !OPT_IN_FIELD_NAMES.includes(name)),
     photoIds: photos.map((photo) => photo.id),
   };
+}
+
+/** Adds each photo whose face was hidden since previousPhotos, if its round has room for it. */
+export function selectNewlyMaskedPhotos(
+  selection: ReviewSelection,
+  previousPhotos: readonly Photo[],
+  photos: readonly Photo[]
+): ReviewSelection {
+  const photoIds = new Set(selection.photoIds);
+  for (const photo of photos) {
+    const isNewlyMasked =
+      photo.faceHidden && findById(previousPhotos, photo.id)?.faceHidden === false;
+    const selectedCount = filterByFitting(photos, photo.fittingId).filter(({ id }) =>
+      photoIds.has(id)
+    ).length;
+    if (isNewlyMasked && selectedCount < MAX_REVIEW_PHOTO_COUNT) photoIds.add(photo.id);
+  }
+  return { ...selection, photoIds: [...photoIds] };
 }
 
 export function getSentSelection(review: Review): ReviewSelection {

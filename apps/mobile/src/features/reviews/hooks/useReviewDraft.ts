@@ -7,6 +7,7 @@ import {
   createDefaultSelection,
   getSentSelection,
   listTargetFittings,
+  selectNewlyMaskedPhotos,
   type ReviewDraft,
   type ReviewSelection,
   type ReviewTarget,
@@ -43,6 +44,11 @@ export function useReviewDraft(
     fieldNames,
     photoIds: photoIds.filter((id) => !missingPhotoIds.includes(id)),
   };
+  const [knownPhotos, setKnownPhotos] = useState(target.records.photos);
+  if (knownPhotos !== target.records.photos) {
+    setKnownPhotos(target.records.photos);
+    setSelection(selectNewlyMaskedPhotos(selection, knownPhotos, target.records.photos));
+  }
   const draft = buildReviewDraft(target, selection, {
     language,
     unit,
