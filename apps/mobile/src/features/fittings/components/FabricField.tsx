@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -7,6 +7,7 @@ import { Chip, ChipGroup, Field } from "@/design-system";
 import type { FittingDetails } from "@/domain/schemas/fitting";
 import type { Project } from "@/domain/schemas/project";
 import type { AppNavigation } from "@/navigation/types";
+import { findById } from "@/domain/recordList";
 
 interface FabricFieldProps {
   control: Control<FittingDetails>;
@@ -18,6 +19,16 @@ export function FabricField({ control, project }: FabricFieldProps): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const { field } = useController({ control, name: "fabricId" });
+  const { onChange } = field;
+  const knownFabricsRef = useRef(project.fabrics);
+
+  // While the editor is open, a fabric can be added only through this field.
+  useEffect(() => {
+    const addedFabric = project.fabrics.find(({ id }) => !findById(knownFabricsRef.current, id));
+    knownFabricsRef.current = project.fabrics;
+    if (addedFabric) onChange(addedFabric.id);
+  }, [project.fabrics, onChange]);
+
   return (
     <Field label={t("fittings.editor.fabric")}>
       <ChipGroup>
