@@ -14,7 +14,7 @@ import type { Marker, Photo } from "./schemas/photo";
 import type { Fabric } from "./schemas/project";
 
 /** The finest graduation of a sewist's ruler. */
-const GRADUATIONS_PER_INCH = 16;
+const GRADUATIONS_PER_UNIT = { cm: 10, in: 16 };
 
 export type CardPhoto = Pick<Photo, "id" | "fileUri" | "width" | "height" | "markers">;
 export type CardChange = Omit<AlterationSum, "parts">;
@@ -163,17 +163,14 @@ function convertAmount(
   { amount, amountUnit, isApproximate }: AlterationSum,
   amountDisplay: CardSettings["amountDisplay"]
 ): Pick<CardChange, "amount" | "amountUnit" | "isApproximate"> {
-  if (amount !== null && amountDisplay === "metric" && amountUnit === "in") {
-    return { amount: convertLength(amount, "in", "cm"), amountUnit: "cm", isApproximate };
-  }
-  if (amount !== null && amountDisplay === "inches" && amountUnit !== "in") {
-    const graduations = convertLength(amount, amountUnit, "in") * GRADUATIONS_PER_INCH;
-    const roundedGraduations = Math.max(1, Math.round(graduations));
-    return {
-      amount: roundedGraduations / GRADUATIONS_PER_INCH,
-      amountUnit: "in",
-      isApproximate: isApproximate || Number(graduations.toFixed(6)) !== roundedGraduations,
-    };
-  }
-  return { amount, amountUnit, isApproximate };
+  const unit = amountDisplay === "inches" ? "in" : "cm";
+  const needsConversion = amountDisplay === (amountUnit === "in" ? "metric" : "inches");
+  if (amount === null || !needsConversion) return { amount, amountUnit, isApproximate };
+  const graduations = convertLength(amount, amountUnit, unit) * GRADUATIONS_PER_UNIT[unit];
+  const roundedGraduations = Math.max(1, Math.round(graduations));
+  return {
+    amount: roundedGraduations / GRADUATIONS_PER_UNIT[unit],
+    amountUnit: unit,
+    isApproximate: isApproximate || Number(graduations.toFixed(6)) !== roundedGraduations,
+  };
 }
