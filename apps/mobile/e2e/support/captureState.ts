@@ -26,6 +26,7 @@ export async function captureState(page: Page, language: Language, name: string)
   await page.setViewportSize(SMALL_VIEWPORT);
   await writeScreenshot("small");
   await page.setViewportSize(viewport);
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
 
   const largeTextStyle = await page.addStyleTag({
     content: await page.evaluate(createLargeTextRules),
@@ -43,14 +44,14 @@ export async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
-/** Runs in the page. Imitates a phone's 200% text size, which scales text but not icons, cards or layout. */
+/** Runs in the page. Imitates a phone's 200% text size, which scales text but not icons, pins, cards or layout. */
 function createLargeTextRules(): string {
   const textElements = [
     ...document.querySelectorAll<HTMLElement>("[dir=auto], [dir=auto] span, input, textarea"),
   ];
   return textElements
     .filter((element) => !/ionicons/i.test(getComputedStyle(element).fontFamily))
-    .filter((element) => !element.closest("[data-testid=card-page]"))
+    .filter((element) => !element.closest("[data-testid=card-page], [data-testid=number-pin]"))
     .map((element, index) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.dataset.textIndex = String(index);

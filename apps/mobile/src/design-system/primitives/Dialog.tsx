@@ -60,7 +60,7 @@ export function Dialog({
           </Text>
           {message !== undefined && <Text color="textSecondary">{message}</Text>}
           {children}
-          <Column gap="xs" style={styles.actions}>
+          <Column gap="xs" style={[styles.actions, isNotice && styles.noticeActions]}>
             <Button
               label={confirmLabel}
               variant={isDestructive ? "danger" : "primary"}
@@ -97,4 +97,5 @@ const useStyles = createStyles((colors) => ({
   },
   content: { gap: spacing.sm, padding: spacing.section, paddingBottom: spacing.md },
   actions: { marginTop: spacing.md },
+  noticeActions: { marginBottom: spacing.md },
 }));

@@ -1,9 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button } from "./Button";
+import { Icon } from "./Icon";
 import { Column } from "./Stack";
-import { spacing } from "../theme/tokens";
+import { sizes, spacing } from "../theme/tokens";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 interface DisclosureProps {
   label: string;
@@ -24,20 +26,22 @@ export function Disclosure({
   if (isForcedOpen && !isOpen) setIsOpen(true);
   return (
     <Column gap="sm">
-      <Button
-        label={label}
-        variant="text"
-        size="small"
-        icon={isOpen ? "chevron-up" : "chevron-down"}
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        style={styles.toggle}
-      />
+      <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.toggle}>
+        <Icon name={isOpen ? "chevron-up" : "chevron-down"} color="primary" />
+        <Text variant="label" color="primary">
+          {label}
+        </Text>
+      </Touchable>
       {isOpen && <Column gap="lg">{children}</Column>}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  toggle: { alignSelf: "flex-start", marginLeft: -spacing.md },
+  toggle: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
 });

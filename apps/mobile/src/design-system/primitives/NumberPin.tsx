@@ -10,7 +10,7 @@ export const NUMBER_PIN_DIAMETER = 28;
 /** The numbered disc of a photo marker or a step. */
 export function NumberPin({ number }: { number: number }): ReactElement {
   return (
-    <View style={styles.pin}>
+    <View testID="number-pin" style={styles.pin}>
       <Text variant="captionStrong" allowFontScaling={false} style={styles.number}>
         {number}
       </Text>

@@ -6,7 +6,7 @@ import { useFieldStyles } from "./Field";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Row } from "./Stack";
-import { radii, sizes } from "../theme/tokens";
+import { radii, sizes, spacing } from "../theme/tokens";
 import { createStyles, useTheme } from "../theme/useTheme";
 
 interface SearchFieldProps {
@@ -50,5 +50,5 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
 
 const useStyles = createStyles((colors) => ({
   frame: { paddingLeft: 14, borderRadius: radii.input, backgroundColor: colors.track },
-  input: { minHeight: sizes.touchTarget },
+  input: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
 }));

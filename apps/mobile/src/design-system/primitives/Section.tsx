@@ -18,7 +18,7 @@ interface SectionProps {
 export function Section({ title, detail, action, children }: SectionProps): ReactElement {
   return (
     <Column gap="md" style={styles.section}>
-      <Row gap="md" justify="space-between">
+      <Row wrap gap="sm" justify="space-between">
         <Text variant="heading" role="heading">
           {title}
         </Text>

@@ -3,7 +3,9 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Column } from "./Stack";
+import type { LabeledAction } from "./Banner";
+import { Button } from "./Button";
+import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 import { useSheetProps } from "./useSheetProps";
 import { spacing } from "../theme/tokens";
@@ -11,6 +13,7 @@ import { useHardwareBack } from "../useHardwareBack";
 
 interface SheetProps {
   title: string;
+  action?: LabeledAction;
   onClose: () => void;
   children: ReactNode;
 }
@@ -19,7 +22,7 @@ interface SheetProps {
  * A bottom sheet that is open while it is mounted. It holds no text input. It renders above the
  * navigator, so on iOS it cannot cover a screen with a native modal presentation.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, action, onClose, children }: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheetModal>(null);
   const sheetProps = useSheetProps();
   const insets = useSafeAreaInsets();
@@ -45,9 +48,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             paddingBottom: insets.bottom + spacing.screen,
           }}
         >
-          <Text variant="heading" role="heading" numberOfLines={2}>
-            {title}
-          </Text>
+          <Row gap="sm" justify="space-between">
+            <Text variant="heading" role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            {action && <Button {...action} variant="text" size="small" />}
+          </Row>
           {children}
         </Column>
       </BottomSheetScrollView>

@@ -54,6 +54,7 @@ const useStyles = createStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}`,
     pointerEvents: "none",
   },
   handle: {

@@ -73,7 +73,7 @@ export const darkColors: Colors = {
   camelTint: "#2E2720",
   slate: "#7B8FA2",
   slateTint: "#20262C",
-  muslin: "#2A2521",
+  muslin: "#3A332C",
   shadow: "rgba(0, 0, 0, 0.3)",
 };
 

@@ -1,6 +1,6 @@
 export const fitGuide = {
   title: "Fit guide",
-  search: "Search a symptom or a name",
+  search: "Search the guide",
   allAreas: "All",
   noResult: {
     title: "No matching problems",

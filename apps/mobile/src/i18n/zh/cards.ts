@@ -2,7 +2,7 @@ import type { cards as english } from "../en/cards";
 import type { Translation } from "../Translation";
 
 export const cards: Translation<typeof english> = {
-  title: "修改卡片",
+  title: "修改记录卡",
   language: { label: "卡片语言", en: "English", zh: "中文" },
   languageHint: "标题和缝纫术语会翻译，你自己写的内容保持原样。",
   audience: {

@@ -24,7 +24,7 @@ export const common: Translation<typeof english> = {
   notRated: "未评分",
   starCount_other: "{{count}} 星",
   unit: "单位",
-  saveFailed: "保存失败，内容没有丢失。请检查手机剩余空间后重试。",
+  saveFailed: "保存失败，内容未丢失。请清理空间后重试。",
   discard: {
     title: "放弃这些更改？",
     message: "这里填写的内容还没有保存。",

@@ -94,7 +94,7 @@ export const projects: Translation<typeof english> = {
     patternNotes: "纸样改动",
   },
   cards: {
-    title: "修改卡片",
+    title: "修改记录卡",
     audience: {
       teacher: "给老师的卡片",
       customer: "给顾客的卡片",

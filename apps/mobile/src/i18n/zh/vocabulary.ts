@@ -15,7 +15,7 @@ export const vocabulary: Translation<typeof english> = {
     fittings_other: "{{count}} 次试衣",
     photos_other: "{{count}} 张照片",
     issues_other: "{{count}} 个问题",
-    alterations_other: "{{count}} 项改动",
+    alterations_other: "{{count}} 项修改",
     reviews_other: "{{count}} 份 AI 点评",
     cards_other: "{{count}} 张卡片",
   },

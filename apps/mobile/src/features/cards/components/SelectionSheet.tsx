@@ -57,7 +57,11 @@ export function SelectionSheet({
   }
 
   return (
-    <Sheet title={t("cards.selection.title")} onClose={onClose}>
+    <Sheet
+      title={t("cards.selection.title")}
+      action={{ label: t("common.done"), onPress: onClose }}
+      onClose={onClose}
+    >
       <SelectionGroup
         title={t("cards.selection.photos")}
         items={photos}
@@ -132,7 +136,6 @@ export function SelectionSheet({
       {(audience === "customer" || audience === "community") && (
         <Banner message={t(`cards.selection.${audience}IssuesHint`)} />
       )}
-      <Button label={t("common.done")} onPress={onClose} />
     </Sheet>
   );
 }

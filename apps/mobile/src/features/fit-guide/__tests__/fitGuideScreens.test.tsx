@@ -9,7 +9,7 @@ import { readStoredProjects } from "@test/storedJournal";
 const records = buildRecords({ fittings: [buildFitting()] });
 
 async function openBustEntry() {
-  await enterText("Search a symptom or a name", "FBA");
+  await enterText("Search the guide", "FBA");
   await pressButton("Lines radiate from the bust");
 }
 

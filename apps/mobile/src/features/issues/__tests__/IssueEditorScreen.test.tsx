@@ -132,7 +132,7 @@ describe("issue editor", () => {
 describe("issue editor with the fit guide", () => {
   async function chooseGuideEntry(): Promise<void> {
     await pressButton("Open the fit guide");
-    await enterText("Search a symptom or a name", "front armhole gapes");
+    await enterText("Search the guide", "front armhole gapes");
     await pressButton("Front armhole gapes");
     await pressButton("Add to this fitting");
   }
