@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 
 import { Icon } from "./Icon";
 import { Column } from "./Stack";
-import { sizes, spacing } from "../theme/tokens";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { sizes, spacing } from "../theme/tokens";
 
 interface DisclosureProps {
   label: string;

@@ -4,10 +4,10 @@ import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Chip, ChipGroup, Field } from "@/design-system";
+import { findById } from "@/domain/recordList";
 import type { FittingDetails } from "@/domain/schemas/fitting";
 import type { Project } from "@/domain/schemas/project";
 import type { AppNavigation } from "@/navigation/types";
-import { findById } from "@/domain/recordList";
 
 interface FabricFieldProps {
   control: Control<FittingDetails>;
