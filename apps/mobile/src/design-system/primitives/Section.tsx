@@ -37,5 +37,5 @@ export function Section({ title, detail, action, children }: SectionProps): Reac
 const styles = StyleSheet.create({
   section: { paddingTop: spacing.sm },
   // Keeps the 44-point touch target from widening the gaps around the title.
-  action: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+  action: { marginVertical: -spacing.sm, marginHorizontal: -spacing.md },
 });

@@ -26,7 +26,7 @@ export function PickerButton({ label, valueText, icon, onPress }: PickerButtonPr
       style={[fieldStyles.frame, styles.button]}
     >
       {icon && <Icon name={icon} size={18} />}
-      <Text variant="input" style={styles.value}>
+      <Text variant="input" style={[styles.value, icon && styles.valueAfterIcon]}>
         {valueText}
       </Text>
       {!icon && <Icon name="chevron-down" size={18} />}
@@ -79,10 +79,10 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
     paddingLeft: 14,
     paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
   },
   value: { flexGrow: 1 },
+  valueAfterIcon: { marginLeft: spacing.sm },
 });
