@@ -61,7 +61,7 @@ async function recordSecondRound(app: AppDriver) {
   await app.pressButton("Add fabric");
   await app.enterText("Fabric 2", "Cotton twill");
   await app.pressButton("Save");
-  await app.pressControl("radio", "Cotton twill");
+  await expect(app.getControl("radio", "Cotton twill")).toBeChecked();
   await app.pressButton("Save");
 
   await checkIssue(app, CROTCH_ISSUE, "Worse");
