@@ -9,7 +9,7 @@ export const backup: Translation<typeof english> = {
   create: {
     check: {
       title: "备份保存好了吗？",
-      message: "手机不会告诉 Basteline 文件是否已保存或发送。",
+      message: "Basteline 无法得知文件是否已保存。",
       confirm: "已保存",
       cancel: "还没有",
     },
